@@ -1,0 +1,9 @@
+import { defineConfig } from '@playwright/test';
+import sampleConfig from '../../playwright.config';
+
+export default defineConfig({
+  ...sampleConfig,
+  testDir: '.',
+  testIgnore: [],
+  globalSetup: './madeira-template.ts',
+});

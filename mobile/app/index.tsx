@@ -1,0 +1,7 @@
+import type { ReactNode } from 'react';
+import { Text } from 'react-native';
+import { useServices } from '../lib/services';
+
+export default function Home(): ReactNode {
+  return <Text>{useServices().apiUrl}</Text>;
+}

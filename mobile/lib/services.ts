@@ -1,0 +1,15 @@
+import { createContext, use } from 'react';
+
+/** What an entry point hands to the app. */
+export interface Services {
+  /** The server's origin followed by `/api`. */
+  apiUrl: string;
+}
+
+export const ServicesContext = createContext<Services | null>(null);
+
+export function useServices(): Services {
+  const services = use(ServicesContext);
+  if (!services) throw new Error('The app was rendered without its services.');
+  return services;
+}
