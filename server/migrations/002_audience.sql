@@ -16,11 +16,14 @@ create table device_themes (
   primary key (device_id, theme_id)
 );
 
+create sequence request_numbers;
+
 create table requests (
   id bigint generated always as identity primary key,
   local_id uuid not null unique,
   device_id uuid not null,
-  reference text not null unique,
+  reference text not null unique
+    default 'R-' || to_char(now(), 'YYYY-') || to_char(nextval('request_numbers'), 'FM9999990000'),
   title text not null,
   description text not null,
   theme_id text,
@@ -39,4 +42,11 @@ create table usage_counts (
   action text not null check (action in ('open', 'export')),
   count bigint not null,
   primary key (day, indicator_id, action)
+);
+
+-- Laid out as rate-limiter-flexible expects. Keys are hashes, and expire is in milliseconds.
+create unlogged table rate_limits (
+  key varchar(255) primary key,
+  points integer not null default 0,
+  expire bigint
 );

@@ -1,15 +1,19 @@
-import next from 'next';
-import { createServer } from 'node:http';
-import { fileURLToPath } from 'node:url';
-import { migrate } from './lib/db/migrate';
+// A Next.js custom server: https://nextjs.org/docs/app/guides/custom-server
+// `next start` cannot see a client's socket address, refuse to start on a wrong setting,
+// hold thousands of streams cheaply, or close them before it exits.
+import { settings } from './lib/settings';
 
-process.env.NEXT_TELEMETRY_DISABLED = '1';
-const port = Number(process.env.PORT ?? 3000);
-await migrate();
-const app = next({
-  dev: process.env.NODE_ENV === 'development',
-  dir: fileURLToPath(new URL('..', import.meta.url)),
-  port,
+// React and Next.js read these as they load, so they are imported afterwards.
+Object.assign(process.env, {
+  NODE_ENV: process.env.NODE_ENV === 'development' ? 'development' : 'production',
+  NEXT_TELEMETRY_DISABLED: '1',
 });
-await app.prepare();
-createServer(app.getRequestHandler()).listen(port);
+
+try {
+  const checked = settings();
+  const { serve } = await import('./runtime/serve');
+  await serve(checked);
+} catch (error) {
+  console.error(`Miradouro could not start.\n${error instanceof Error ? error.message : error}`);
+  process.exit(1);
+}

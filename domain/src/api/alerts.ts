@@ -39,3 +39,6 @@ export const deviceSchema = z.object({
   kinds: z.array(z.enum(ALERT_KINDS)).max(ALERT_KINDS.length).default(['indicator', 'publication']),
 });
 export type Device = z.infer<typeof deviceSchema>;
+
+/** The reply of `PUT /devices/{id}`. Newly followed themes alert for what comes after it. */
+export const registrationSchema = z.object({ catalogVersion: catalogVersionSchema });

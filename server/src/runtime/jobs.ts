@@ -1,0 +1,21 @@
+import PgBoss from 'pg-boss';
+import { pool } from '../lib/db/pool';
+import { forgetExpiredCounts } from '../lib/db/rate-limit';
+import { log } from '../lib/log';
+
+async function startRateLimitSweep(boss: PgBoss): Promise<void> {
+  const queue = 'rate-limit-sweep';
+  await boss.createQueue(queue);
+  await boss.schedule(queue, '*/10 * * * *');
+  await boss.work(queue, { pollingIntervalSeconds: 60 }, () => forgetExpiredCounts(pool()));
+}
+
+/** Starts all timed work, and gives a function that waits for what is running and stops it. */
+export async function startJobs(): Promise<() => Promise<void>> {
+  // pg-boss shares the pool, which keeps a process's connections few.
+  const boss = new PgBoss({ db: { executeSql: (text, values) => pool().query(text, values) } });
+  boss.on('error', ({ message }) => log.warn({ reason: message }, 'job queue failed'));
+  await boss.start();
+  await startRateLimitSweep(boss);
+  return () => boss.stop({ timeout: 5000 });
+}

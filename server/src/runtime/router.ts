@@ -1,0 +1,62 @@
+import type { IncomingMessage, RequestListener, ServerResponse } from 'node:http';
+import { asProblem, HttpProblem } from '../lib/http/problem';
+import { admitApiCall } from './api-gate';
+import type { ChangeStream } from './change-stream';
+import { forwardingFilter } from './forwarding';
+import { allowOwnScripts, protectData, protectPage } from './security-headers';
+
+type Handler = (request: IncomingMessage, response: ServerResponse) => void | Promise<void>;
+
+interface Destinations {
+  next: Handler;
+  webApp: Handler;
+  changes: ChangeStream;
+}
+
+const API = /^\/api(\/|$)/;
+const RENDERED_BY_NEXT = /^\/((admin|i|_next)(\/|$)|__nextjs|sitemap\.xml$|robots\.txt$)/;
+const KNOWN_METHODS = ['GET', 'HEAD', 'POST', 'PUT', 'PATCH', 'DELETE', 'OPTIONS'];
+
+function checkEncoding(path: string): void {
+  try {
+    decodeURIComponent(path);
+  } catch {
+    throw new HttpProblem(400, 'The address has a broken percent escape.');
+  }
+}
+
+function sendProblem(response: ServerResponse, error: unknown): void {
+  const { status, headers, body } = asProblem(error);
+  if (response.headersSent) response.destroy();
+  else response.writeHead(status, headers).end(body);
+}
+
+/** Hands each request to the API, a page that Next.js renders, or the app's web build. */
+export function router(
+  { next, webApp, changes }: Destinations,
+  trustedProxies: string[],
+): RequestListener {
+  const filterForwarding = forwardingFilter(trustedProxies);
+
+  async function route(request: IncomingMessage, response: ServerResponse): Promise<void> {
+    const { method = '', url = '' } = request;
+    const [path = ''] = url.split(/[?#]/, 1);
+    filterForwarding(request);
+    checkEncoding(path);
+    if (API.test(path)) {
+      protectData(response);
+      if (!admitApiCall(method, path, response)) return;
+      return path === '/api/changes' ? changes.open(response) : next(request, response);
+    }
+    protectPage(response);
+    if (!RENDERED_BY_NEXT.test(path) || !KNOWN_METHODS.includes(method)) {
+      return webApp(request, response);
+    }
+    allowOwnScripts(request, response);
+    return next(request, response);
+  }
+
+  return (request, response) => {
+    route(request, response).catch((error: unknown) => sendProblem(response, error));
+  };
+}
