@@ -13,6 +13,11 @@ const SEPARATORS: Translated<{ group: string; decimal: string }> = {
   pt: { group: '\u00a0', decimal: ',' },
 };
 
+/** The value as it is shown: rounded in decimal, half away from zero. */
+export function roundTo(value: number, decimals: number): number {
+  return new Big(value).round(decimals, Big.roundHalfUp).toNumber() + 0;
+}
+
 function formatWithSign(value: number, decimals: number, language: Language, plus: string): string {
   const digits = new Big(Math.abs(value)).toFixed(decimals, Big.roundHalfUp);
   const [whole, fraction] = digits.split('.');

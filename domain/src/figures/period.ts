@@ -86,3 +86,25 @@ export function spellPeriod(period: string, language: Language): string {
   }
   return `${monthNames[language][part - 1]}${language === 'pt' ? ' de ' : ' '}${year}`;
 }
+
+// Portuguese joins an article to the preposition before a quarter: "em maio", "no 2.º trimestre".
+const PREPOSITIONS = {
+  in: { plain: 'em', beforeQuarter: 'no' },
+  on: { plain: 'face a', beforeQuarter: 'face ao' },
+  since: { plain: 'desde', beforeQuarter: 'desde o' },
+};
+
+/** "in May 2026", "since the 2nd quarter of 2020", "face ao 3.º trimestre de 2025". */
+export function periodPhrase(
+  preposition: keyof typeof PREPOSITIONS,
+  period: string,
+  language: Language,
+  write = spellPeriod,
+): string {
+  const isQuarter = periodicityOf(period) === 'quarterly';
+  const lead =
+    language === 'pt'
+      ? PREPOSITIONS[preposition][isQuarter ? 'beforeQuarter' : 'plain']
+      : preposition + (isQuarter && write === spellPeriod ? ' the' : '');
+  return `${lead} ${write(period, language)}`;
+}
