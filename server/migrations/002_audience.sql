@@ -50,3 +50,13 @@ create unlogged table rate_limits (
   points integer not null default 0,
   expire bigint
 );
+
+-- Calendar subscriptions outlive the themes that they name.
+create table former_themes (id text primary key);
+
+create function remember_theme() returns trigger language plpgsql as $$
+begin
+  insert into former_themes values (old.id) on conflict do nothing;
+  return null;
+end $$;
+create trigger remember_theme after delete on themes for each row execute function remember_theme();

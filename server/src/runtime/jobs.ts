@@ -1,6 +1,7 @@
 import PgBoss from 'pg-boss';
 import { pool } from '../lib/db/pool';
 import { forgetExpiredCounts } from '../lib/db/rate-limit';
+import { startHousekeeping } from '../lib/desk/housekeeping';
 import { log } from '../lib/log';
 
 async function startRateLimitSweep(boss: PgBoss): Promise<void> {
@@ -17,5 +18,6 @@ export async function startJobs(): Promise<() => Promise<void>> {
   boss.on('error', ({ message }) => log.warn({ reason: message }, 'job queue failed'));
   await boss.start();
   await startRateLimitSweep(boss);
+  await startHousekeeping(boss);
   return () => boss.stop({ timeout: 5000 });
 }

@@ -29,3 +29,7 @@ const CALENDAR = `
 export async function readCalendar(db: Queryable): Promise<CalendarEntry[]> {
   return (await db.query<CalendarEntry>(CALENDAR)).rows;
 }
+
+export async function readFormerThemeIds(db: Queryable): Promise<string[]> {
+  return (await db.query<{ id: string }>('select id from former_themes')).rows.map(({ id }) => id);
+}

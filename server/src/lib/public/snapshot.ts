@@ -4,7 +4,7 @@ import { LRUCache } from 'lru-cache';
 import { readAnnouncements } from '../db/announcements';
 import { readCatalog } from '../db/catalog';
 import { transaction } from '../db/pool';
-import { readCalendar, type CalendarEntry } from '../db/releases';
+import { readCalendar, readFormerThemeIds, type CalendarEntry } from '../db/releases';
 import type { PreparedReply } from '../http/prepared-reply';
 
 const REPLY_CACHE_BYTES = 96 * 1024 * 1024;
@@ -16,6 +16,7 @@ export interface Snapshot {
   catalog: Catalog;
   indicators: Map<string, Indicator>;
   calendar: CalendarEntry[];
+  formerThemeIds: string[];
   /** What was announced since the snapshot before it. */
   change: CatalogChange;
   /** Prepares a reply once for this version, however many ask at once. A failure is not kept. */
@@ -41,6 +42,7 @@ export function readSnapshot(earlierVersion: string | undefined): Promise<Snapsh
       catalog,
       indicators: new Map(catalog.indicators.map((indicator) => [indicator.id, indicator])),
       calendar: await readCalendar(db),
+      formerThemeIds: await readFormerThemeIds(db),
       change: {
         catalogVersion,
         items: await readAnnouncements(db, earlierVersion ?? catalogVersion),
