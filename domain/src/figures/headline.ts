@@ -2,7 +2,7 @@ import type { Indicator } from '../api/catalog';
 import type { Observation } from '../api/observations';
 import { changeBetween } from './change';
 import { periodicityOf, yearBefore, type Periodicity } from './period';
-import { fillGaps } from './series';
+import { untilLatest } from './series';
 
 export type Headline = Pick<
   Indicator,
@@ -10,14 +10,6 @@ export type Headline = Pick<
 >;
 
 const SPARKLINE_POINTS: Record<Periodicity, number> = { annual: 12, quarterly: 12, monthly: 24 };
-
-/** The series up to its latest period: the last that has a value or is confidential. */
-export function untilLatest(observations: readonly Observation[]): Observation[] {
-  const counts = observations.map(
-    ({ value, status }) => value !== null || status === 'confidential',
-  );
-  return fillGaps(observations.slice(0, counts.lastIndexOf(true) + 1));
-}
 
 function changeOnYearBefore(series: Observation[], latest: Observation): Headline['yearChange'] {
   const period = yearBefore(latest.period);

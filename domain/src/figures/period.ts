@@ -9,6 +9,11 @@ export const PERIODS_PER_YEAR: Record<Periodicity, number> = {
   monthly: 12,
 };
 
+export const periodicityWords = defineWords<Record<Periodicity, string>>({
+  en: { annual: 'Annual', quarterly: 'Quarterly', monthly: 'Monthly' },
+  pt: { annual: 'Anual', quarterly: 'Trimestral', monthly: 'Mensal' },
+});
+
 /** `2023`, `2023-Q2` or `2023-05`. Periods of one periodicity sort as text. */
 export const PERIOD_PATTERN = /^(1[89]|2[01])\d\d(-Q[1-4]|-0[1-9]|-1[0-2])?$/;
 

@@ -1,5 +1,4 @@
 import type { Observation } from '../api/observations';
-import { changeBetween, type Change } from './change';
 import { PERIODS_PER_YEAR, periodicityOf, periodOrdinal, shiftPeriod } from './period';
 
 export const RANGES = ['5y', '10y', 'all'] as const;
@@ -32,14 +31,10 @@ export function cutRange<Row extends { period: string }>(
   return rows.filter((row) => periodOrdinal(row.period) > before);
 }
 
-export interface EvolutionRow extends Observation {
-  change: Change;
-}
-
-/** Each period with its change on the calendar period before. Cut the range afterwards. */
-export function evolutionOf(observations: readonly Observation[]): EvolutionRow[] {
-  return fillGaps(observations).map((observation, index, filled) => ({
-    ...observation,
-    change: changeBetween(filled[index - 1]?.value ?? null, observation.value),
-  }));
+/** The series up to its latest period: the last that has a value or is confidential. */
+export function untilLatest(observations: readonly Observation[]): Observation[] {
+  const counts = observations.map(
+    ({ value, status }) => value !== null || status === 'confidential',
+  );
+  return fillGaps(observations.slice(0, counts.lastIndexOf(true) + 1));
 }

@@ -10,12 +10,11 @@ export const percentagePoints = defineWords({
   pt: { short: 'p.p.', spelled: 'pontos percentuais' },
 });
 
-// These say that a figure is a count, and are not read after it: nobody says "12 number".
-const BARE_COUNT = /^(n\.?º|n[uú]mero|number|no\.|)$/i;
+// These name a kind of figure, and are not read after one: nobody says "12 number" or "98 index".
+const KIND_OF_FIGURE = /^(n\.?º|número|number|no\.|índice|index|rácio|ratio)\s*(?=\(|$)/i;
 
-/** A formatted number with its unit, as in a sentence: "5.4%", "254,300 persons". */
+/** A formatted number with its unit, as in a sentence: "5.4%", "254,300 persons", "98 (2020 = 100)". */
 export function withUnit(number: string, unit: string): string {
-  if (BARE_COUNT.test(unit)) return number;
-  if (/^([ií]ndice|index|r[aá]cio|ratio)\b/i.test(unit)) return `${number}, ${unit}`;
-  return unit.startsWith('%') ? number + unit : `${number} ${unit}`;
+  const suffix = unit.replace(KIND_OF_FIGURE, '');
+  return suffix === '' || suffix.startsWith('%') ? number + suffix : `${number} ${suffix}`;
 }

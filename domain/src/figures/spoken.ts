@@ -1,0 +1,58 @@
+import type { Language } from '../language';
+import { periodPhrase, spellPeriod } from './period';
+import { plottedCells, type Cell, type Column, type Presentation, type Row } from './presentation';
+import { statusWords } from './status';
+import { withUnit } from './unit';
+import { referencePeriod } from './views';
+import { figureWords } from './words';
+
+/** "812,440 nights", "confidential" or "no value". */
+export function cellInWords(cell: Cell, unit: string, language: Language): string {
+  if (cell.value !== null) return withUnit(cell.text, unit);
+  return cell.status === 'confidential'
+    ? statusWords[language].confidential
+    : figureWords[language].noValue;
+}
+
+/** A cell's markers in words: "provisional", "revised". */
+export function markersInWords(cell: Cell, language: Language): string[] {
+  const words = figureWords[language];
+  return [
+    cell.value !== null && cell.status !== 'final' && statusWords[language][cell.status],
+    cell.revisions.length > 0 && words.revised,
+    cell.isBreak ? words.break : cell.crossesBreak && words.acrossBreak,
+  ].filter((word) => word !== false);
+}
+
+function speakCell(cell: Cell, { unit }: Column, language: Language): string {
+  return [cellInWords(cell, unit, language), ...markersInWords(cell, language)].join(', ');
+}
+
+/** A point of the chart: "2022: 254,300 persons, provisional". Several lines are each named. */
+export function speakPoint(presentation: Presentation, row: Row): string {
+  const { language, selection, indicators } = presentation;
+  const isOverlay = selection.view === 'years';
+  const figures = plottedCells(presentation, row).map(({ cell, column }) => {
+    const figure = speakCell(cell, column, language);
+    if (isOverlay) return `${spellPeriod(cell.period, language)}: ${figure}`;
+    return indicators.length > 1 ? `${column.heading}, ${figure}` : figure;
+  });
+  return (isOverlay ? '' : `${spellPeriod(row.key, language)}: `) + figures.join('; ');
+}
+
+/** A row of the table, whole: "2022: 254,300 persons. Change on 2021: +1,500 persons, +0.6%." */
+export function speakRow(presentation: Presentation, row: Row): string {
+  const { language, selection, indicators, columns } = presentation;
+  const { view } = selection;
+  if (view === 'years' || indicators.length > 1) return `${speakPoint(presentation, row)}.`;
+
+  const [value, ...derived] = row.cells.flatMap((cell, index) => {
+    const column = columns[index];
+    return column && (index === 0 || cell.value !== null) ? speakCell(cell, column, language) : [];
+  });
+  const opening = `${spellPeriod(row.key, language)}: ${value}.`;
+  if (derived.length === 0) return opening;
+  if (view === 'index') return `${opening} ${derived.join()}.`;
+  const reference = periodPhrase('on', referencePeriod(view, row.key), language);
+  return `${opening} ${figureWords[language].change} ${reference}: ${derived.join(', ')}.`;
+}
