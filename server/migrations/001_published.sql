@@ -3,9 +3,12 @@
 -- One row. Every change to the tables below locks it, raises the version and notifies listeners.
 create table catalog_state (
   only_row boolean primary key default true check (only_row),
-  version bigint not null
+  -- The time of the last change, in milliseconds.
+  version bigint not null default 1,
+  -- Up to when the passing of release times has been taken into account.
+  settled_at timestamptz not null default now()
 );
-insert into catalog_state (version) values (floor(extract(epoch from clock_timestamp()) * 1000));
+insert into catalog_state default values;
 
 create table authority (
   only_row boolean primary key default true check (only_row),
@@ -120,6 +123,8 @@ create index on releases (scheduled_at);
 create table release_indicators (
   release_id text not null references releases on delete cascade,
   indicator_id text collate "C" not null references indicators,
+  -- True until the indicator gets this release's figures.
+  awaited boolean not null default true,
   primary key (release_id, indicator_id)
 );
 create index on release_indicators (indicator_id);

@@ -8,6 +8,8 @@ export interface Origin {
 
 export interface Problem {
   origin?: Origin;
+  /** The input's field at fault, so that a form can show the message beside it. */
+  field?: string;
   /** Names the cause. Never quotes a confidential value. */
   message: Translated;
 }
@@ -30,4 +32,8 @@ export class InputError extends Error {
 
 export function refuse(message: Translated, origin?: Origin): never {
   throw new InputError([{ origin, message }]);
+}
+
+export function refuseAny(problems: Problem[]): void {
+  if (problems.length > 0) throw new InputError(problems);
 }

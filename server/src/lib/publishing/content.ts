@@ -89,3 +89,28 @@ export function draftContent(parts: Partial<DraftContent> = {}): DraftContent {
     ...parts,
   };
 }
+
+/** All of a content but its figures. */
+export type Items = Omit<DraftContent, 'observations'>;
+export type ItemKind = keyof Items;
+export type Item = Items[ItemKind][number];
+
+export const ITEM_KINDS: readonly ItemKind[] = [
+  'themes',
+  'subthemes',
+  'indicators',
+  'publications',
+  'releases',
+];
+
+export function keyOf(item: { id: string } | { themeId: string; code: string }): string {
+  return 'id' in item ? item.id : `${item.themeId}:${item.code}`;
+}
+
+/** The fields that an item sets. */
+export function givenFields<Input extends Traced>(item: Input): Omit<Input, 'origin'> {
+  const given = Object.entries(item).filter(
+    ([field, value]) => field !== 'origin' && value !== undefined,
+  );
+  return Object.fromEntries(given) as Omit<Input, 'origin'>;
+}

@@ -1,0 +1,132 @@
+import type { Translated } from '@miradouro/domain/language';
+import type { Queryable } from '../db/pool';
+import { isoInstant } from '../db/sql';
+import { refuseAny } from '../problems';
+import { keyOf, type ItemKind, type Items, type ReleaseInput } from './content';
+import { wallTime } from './instant';
+import type { ReleaseRecord, Structure } from './structure';
+
+export interface Embargo {
+  draftId: number;
+  title: string;
+  releaseId: string | null;
+  dueAt: string;
+}
+
+/** The columns of an `Embargo`, from `embargoes e`. */
+export const EMBARGO_COLUMNS = `e.draft_id as "draftId", e.title, e.release_id as "releaseId",
+  ${isoInstant('e.due_at')} as "dueAt"`;
+
+export function underEmbargo(subject: string, embargo: Embargo, timeZone: string): Translated {
+  const until = `${wallTime(embargo.dueAt, timeZone)} (${timeZone})`;
+  return {
+    en: `${subject} is under embargo until ${until}, in the draft "${embargo.title}". A publisher can change or publish that draft on the desk.`,
+    pt: `${subject} está sob embargo até ${until}, no rascunho «${embargo.title}». Um publicador pode alterar ou publicar esse rascunho.`,
+  };
+}
+
+export async function embargoesOnReleases(db: Queryable, releaseIds: string[]): Promise<Embargo[]> {
+  const { rows } = await db.query<Embargo>(
+    `select ${EMBARGO_COLUMNS} from embargoes e where release_id = any($1) order by draft_id`,
+    [releaseIds],
+  );
+  return rows;
+}
+
+function calendarFault(
+  input: ReleaseInput,
+  before: ReleaseRecord,
+  now: string,
+  mayAdvance: boolean,
+): Translated | undefined {
+  if (input.state === 'published') {
+    return {
+      en: 'It becomes published when that draft does.',
+      pt: 'Fica publicada quando esse rascunho for publicado.',
+    };
+  }
+  if (input.scheduledAt <= now) {
+    return { en: 'It cannot move into the past.', pt: 'Não pode passar para uma data passada.' };
+  }
+  if (input.scheduledAt < before.scheduledAt && !mayAdvance) {
+    return {
+      en: "Only a publisher can bring it forward, in the desk's calendar.",
+      pt: 'Só um publicador a pode antecipar, no calendário.',
+    };
+  }
+  const isNewlyPostponed = input.state === 'postponed' && before.state !== 'postponed';
+  if (!isNewlyPostponed || input.scheduledAt > before.scheduledAt) return undefined;
+  return {
+    en: 'To postpone it, give a later time, or the draft would still come out at this one.',
+    pt: 'Para a adiar, indique uma hora posterior; caso contrário, o rascunho sairia na mesma a esta hora.',
+  };
+}
+
+/** Refuses changes to the calendar that would let a waiting draft out early. */
+export async function guardCalendar(
+  db: Queryable,
+  releases: ReleaseInput[],
+  published: Structure,
+  mayAdvance = false,
+): Promise<void> {
+  const embargoes = await embargoesOnReleases(db, releases.map(keyOf));
+  refuseAny(
+    releases.flatMap((input) => {
+      const embargo = embargoes.find(({ releaseId }) => releaseId === input.id);
+      const before = published.releases.get(input.id);
+      if (!embargo || !before || embargo.dueAt <= published.now) return [];
+      const fault = calendarFault(input, before, published.now, mayAdvance);
+      if (!fault) return [];
+      const message = {
+        en: `The draft "${embargo.title}" is under embargo until the release "${input.id}". ${fault.en}`,
+        pt: `O rascunho «${embargo.title}» está sob embargo até à divulgação «${input.id}». ${fault.pt}`,
+      };
+      return [{ origin: input.origin, field: 'scheduledAt', message }];
+    }),
+  );
+}
+
+/** Refuses to add an indicator or a publication that an embargoed draft is to reveal. */
+export async function guardNewItems(
+  db: Queryable,
+  items: Items,
+  published: Structure,
+): Promise<void> {
+  const { rows } = await db.query<Embargo & { kind: ItemKind; key: string }>(
+    `select ${EMBARGO_COLUMNS}, kind, key from embargoes e join draft_items using (draft_id)
+     where base is null and kind in ('indicators', 'publications')`,
+  );
+  refuseAny(
+    rows.flatMap(({ kind, key, ...embargo }) => {
+      const item = items[kind].find((given) => keyOf(given) === key);
+      if (!item || published[kind].has(key)) return [];
+      const message = underEmbargo(key, embargo, published.timeZone);
+      return [{ origin: item.origin, field: 'id', message }];
+    }),
+  );
+}
+
+/** Another draft's embargo on values or new items that a draft has too. */
+export interface Overlap extends Embargo {
+  count: number;
+  /** One of them: a code, with its period if it is a value. */
+  example: string;
+}
+
+const OVERLAPS = `
+  select ${EMBARGO_COLUMNS}, count(*)::int, min(subject) as example
+  from embargoes e join (
+    select other.draft_id, indicator_id || ' ' || period as subject
+    from draft_observations own join draft_observations other using (indicator_id, period)
+    where own.draft_id = $1 and other.draft_id <> $1 and own.alters and other.alters
+      and not (own.status = 'confidential' and own.base_value is not null)
+    union all
+    select other.draft_id, key from draft_items own join draft_items other using (kind, key)
+    where own.draft_id = $1 and other.draft_id <> $1 and own.base is null
+      and kind in ('indicators', 'publications')
+  ) shared using (draft_id)
+  group by 1, 2, 3, 4 order by 4`;
+
+export async function overlappingEmbargoes(db: Queryable, draftId: number): Promise<Overlap[]> {
+  return (await db.query<Overlap>(OVERLAPS, [draftId])).rows;
+}

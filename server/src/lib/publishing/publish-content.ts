@@ -1,0 +1,63 @@
+import { recordAudit } from '../db/audit';
+import { checkContent } from './check-content';
+import { compareObservations } from './compare-values';
+import type { DraftContent } from './content';
+import { checkHeading, NO_REASON } from './draft-store';
+import { guardCalendar, guardNewItems } from './embargo-guard';
+import { changeCatalog, versionOf } from './gate';
+import { holdBack, type Submission, type Waiting } from './hold-back';
+import { mergeItems } from './merge-items';
+import { loadStructure } from './structure';
+import { auditCounts, summarise, type Summary } from './summary';
+import { writeItems } from './write-items';
+import { writeValues } from './write-values';
+
+export type PublishStep = 'checking' | 'comparing' | 'publishing';
+
+export interface PublishOptions extends Submission {
+  /** When this was first published, for history that is loaded oldest first. */
+  at?: Date;
+  onStep?: (step: PublishStep) => void;
+}
+
+export interface PublishResult {
+  /** The new catalog version, or null when nothing public changed. */
+  version: string | null;
+  /** What was published now. */
+  summary: Summary;
+  waiting: Waiting[];
+}
+
+/** Checks and publishes a content in one transaction, but for what an embargo holds back. */
+export function publishContent(
+  given: DraftContent,
+  options: PublishOptions,
+): Promise<PublishResult> {
+  const { actor, title, reason = NO_REASON, onStep } = options;
+  return changeCatalog(async (change) => {
+    const { db } = change;
+    onStep?.('checking');
+    checkHeading(options);
+    const before = await loadStructure(db);
+    const content = await checkContent(db, given, before);
+    await guardCalendar(db, content.releases, before);
+    await guardNewItems(db, content, before);
+
+    onStep?.('comparing');
+    await compareObservations(db, content.observations);
+    const structures = { before, after: mergeItems(before, content) };
+    const { waiting, indicatorsForNow } = await holdBack(db, content, structures, options);
+
+    onStep?.('publishing');
+    const items = { ...content, indicators: indicatorsForNow };
+    const after = mergeItems(before, items);
+    const summary = await summarise(db, items, before, after);
+    await writeItems(change, before, after);
+    await writeValues(change, reason);
+    const detail = auditCounts(summary);
+    if (change.isPublic || Object.keys(detail).length > 0) {
+      await recordAudit(db, { actor, action: 'draft.published', subject: title, detail });
+    }
+    return { version: change.isPublic ? versionOf(change) : null, summary, waiting };
+  }, options.at);
+}
