@@ -1,0 +1,61 @@
+'use server';
+
+import { PERIODICITIES } from '@miradouro/domain/figures/period';
+import { z } from 'zod';
+import { commonWords } from '../../../../components/words';
+import {
+  identified,
+  nameFields,
+  optionalText,
+  requiredText,
+  wholeNumberField,
+} from '../../../../lib/desk/fields';
+import {
+  restoreIndicator,
+  retireIndicator,
+  saveIndicator,
+} from '../../../../lib/publishing/edit-indicators';
+import { staffAction } from '../../../../lib/staff/guard';
+import { indicatorWords } from './words';
+
+const indicator = identified
+  .extend({
+    ...nameFields,
+    subtheme: requiredText(),
+    definitionPt: optionalText(),
+    definitionEn: optionalText(),
+    unit: requiredText(),
+    unitEn: optionalText(),
+    periodicity: z.enum(PERIODICITIES),
+    decimals: wholeNumberField,
+    source: optionalText(),
+  })
+  .transform(({ subtheme, ...fields }) => {
+    const [themeId = '', subthemeCode = ''] = subtheme.split(':');
+    return { ...fields, themeId, subthemeCode };
+  });
+
+const retirement = identified.extend({ reasonPt: requiredText(), reasonEn: requiredText() });
+
+export const addIndicator = staffAction('publisher', indicator, async (input, desk) => {
+  await saveIndicator(input, { actor: desk.actor, isNew: true });
+  return {
+    message: commonWords[desk.language].savedInPublic,
+    goTo: `/admin/indicators/${input.id}`,
+  };
+});
+
+export const editIndicator = staffAction('publisher', indicator, async (input, desk) => {
+  await saveIndicator(input, { actor: desk.actor, isNew: false });
+  return { message: commonWords[desk.language].savedInPublic };
+});
+
+export const retire = staffAction('publisher', retirement, async (input, desk) => {
+  await retireIndicator(input.id, { pt: input.reasonPt, en: input.reasonEn }, desk.actor);
+  return { message: indicatorWords[desk.language].wasRetired };
+});
+
+export const restore = staffAction('publisher', identified, async ({ id }, desk) => {
+  await restoreIndicator(id, desk.actor);
+  return { message: indicatorWords[desk.language].wasRestored };
+});

@@ -1,0 +1,36 @@
+import { defineWords } from '@miradouro/domain/language';
+
+export const publicationWords = defineWords({
+  en: {
+    intro: 'Reports and yearbooks on the authority’s website, which the app lists and links to.',
+    search: 'Search publications',
+    none: 'No publications yet',
+    noneHint: 'Add one with the address of its page or PDF.',
+    add: 'Add a publication',
+    addHint: 'When it appears in the app, followers of its theme are alerted.',
+    url: 'Web address',
+    publishedAt: 'Publication time',
+    publishedAtHint: 'Until this time, it stays out of the app.',
+    waiting: 'Not public yet',
+    open: 'Open its address',
+    remove: 'Remove the publication',
+    removeHint: 'It leaves the app at once. The document on the website is not touched.',
+    removed: 'Publication removed.',
+  },
+  pt: {
+    intro: 'Relatórios e anuários do sítio da autoridade, que a aplicação lista e permite abrir.',
+    search: 'Pesquisar publicações',
+    none: 'Ainda não há publicações',
+    noneHint: 'Adicione uma com o endereço da respetiva página ou PDF.',
+    add: 'Adicionar publicação',
+    addHint: 'Quando aparecer na aplicação, quem segue o tema é avisado.',
+    url: 'Endereço web',
+    publishedAt: 'Data de publicação',
+    publishedAtHint: 'Até esta hora, não aparece na aplicação.',
+    waiting: 'Ainda não é pública',
+    open: 'Abrir o endereço',
+    remove: 'Remover a publicação',
+    removeHint: 'Sai da aplicação de imediato. O documento no sítio web não é alterado.',
+    removed: 'Publicação removida.',
+  },
+});
