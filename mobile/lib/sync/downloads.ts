@@ -1,0 +1,123 @@
+import pLimit from 'p-limit';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Clock } from '../clock';
+import type { CatalogStore } from './catalog-store';
+import type { Connection } from './connection';
+import type { FetchSeries } from './fetch-series';
+import { syncStateOf, type SavedIndicator, type SavedStore, type SyncState } from './saved-store';
+
+const PARALLEL_DOWNLOADS = 8;
+const REDRAW_INTERVAL = 250;
+
+export interface Progress {
+  done: number;
+  total: number;
+}
+
+/** Each action tells whether all its indicators ended up current and on the disk. */
+export interface Downloads {
+  /** Null while nothing is being downloaded. */
+  progress: StoreApi<Progress | null>;
+  save: (ids: string[]) => Promise<boolean>;
+  /** Saves figures that are already at hand, which needs no network while they are current. */
+  keep: (entry: Pick<SavedIndicator, 'id' | 'copy'> & { savedAt?: string }) => Promise<boolean>;
+  /** Fetches those that are pending, stale or failed. */
+  update: (ids: string[]) => Promise<boolean>;
+  /** Also asks the server about those that seem current. */
+  revalidate: (ids: string[]) => Promise<boolean>;
+}
+
+interface Parts {
+  saved: SavedStore;
+  published: CatalogStore;
+  connection: Connection;
+  fetchSeries: FetchSeries;
+  clock: Clock;
+}
+
+export function createDownloads(parts: Parts): Downloads {
+  const { saved, published, connection, fetchSeries, clock } = parts;
+  const progress = createStore<Progress | null>(() => null);
+  const limit = pLimit(PARALLEL_DOWNLOADS);
+  const underWay = new Map<string, Promise<void>>();
+  let done = 0;
+  let cancelRedraw: (() => void) | null = null;
+
+  function redraw(): void {
+    cancelRedraw?.();
+    cancelRedraw = null;
+    if (underWay.size === 0) done = 0;
+    saved.announce();
+    progress.setState(underWay.size === 0 ? null : { done, total: done + underWay.size }, true);
+  }
+
+  function stateOf(id: string): SyncState | undefined {
+    const entry = saved.get(id);
+    return entry && syncStateOf(entry, published.store.getState().catalog);
+  }
+
+  function isOutdated(id: string): boolean {
+    const state = stateOf(id);
+    return state === 'pending' || state === 'stale' || state === 'failed';
+  }
+
+  async function download(id: string): Promise<void> {
+    const entry = saved.get(id);
+    // Offline, it waits for the sync that follows reconnection, and uses up no attempts.
+    if (entry && connection.isOnline() && stateOf(id) !== 'retired') {
+      try {
+        await saved.setCopy(id, await fetchSeries(id, entry.copy));
+      } catch {
+        saved.setFailure(id, entry.failure ?? 'download');
+      }
+    }
+    if (stateOf(id) === 'retired' && saved.get(id)?.copy) await saved.setCopy(id, null);
+  }
+
+  function enqueue(id: string): Promise<void> {
+    if (saved.get(id)?.failure === 'download') saved.setFailure(id, undefined);
+    const finished = limit(download, id).then(() => {
+      underWay.delete(id);
+      done++;
+      if (underWay.size === 0) redraw();
+      else cancelRedraw ??= clock.after(REDRAW_INTERVAL, redraw);
+    });
+    underWay.set(id, finished);
+    return finished;
+  }
+
+  async function revalidate(ids: string[]): Promise<boolean> {
+    if (ids.length === 0) return true;
+    const downloads = ids.map((id) => underWay.get(id) ?? enqueue(id));
+    redraw();
+    await Promise.all(downloads);
+    return !ids.some(isOutdated);
+  }
+
+  function update(ids: string[]): Promise<boolean> {
+    const mustBeErased = (id: string): boolean =>
+      stateOf(id) === 'retired' && Boolean(saved.get(id)?.copy);
+    return revalidate(ids.filter((id) => isOutdated(id) || mustBeErased(id)));
+  }
+
+  // Saved figures cannot be opened without the catalog, which may have been cleared from the disk.
+  async function add(ids: string[], savedAt?: string): Promise<void> {
+    await Promise.all([published.persist(), saved.add(ids, savedAt)]);
+  }
+
+  return {
+    progress,
+    update,
+    revalidate,
+    save: async (ids) => {
+      await add(ids);
+      return update(ids);
+    },
+    keep: async ({ id, copy, savedAt }) => {
+      await add([id], savedAt);
+      if (copy) await saved.setCopy(id, copy);
+      saved.announce();
+      return update([id]);
+    },
+  };
+}
