@@ -31,6 +31,8 @@ const fieldWords = defineWords({
 export function describeIssue(issue: z.core.$ZodRawIssue, language: Language): string {
   const words = fieldWords[language];
   if (issue.code === 'invalid_value') return words.choose;
+  // Browsers send nothing at all for a day without its time.
+  if (issue.format === 'datetime') return words.time;
   if (issue.input === '' || issue.input === undefined) return words.required;
   switch (issue.code) {
     case 'too_small':
@@ -40,7 +42,7 @@ export function describeIssue(issue: z.core.$ZodRawIssue, language: Language): s
     case 'invalid_type':
       return ['int', 'number'].includes(issue.expected) ? words.wholeNumber : words.invalid;
     case 'invalid_format':
-      return { email: words.email, datetime: words.time }[issue.format as string] ?? words.invalid;
+      return issue.format === 'email' ? words.email : words.invalid;
     case 'custom':
       return issue.params?.[language] ?? words.invalid;
     default:
