@@ -3,6 +3,7 @@ import { pool } from '../lib/db/pool';
 import { forgetExpiredCounts } from '../lib/db/rate-limit';
 import { startHousekeeping } from '../lib/desk/housekeeping';
 import { log } from '../lib/log';
+import { startEmbargoClock } from '../lib/publishing/embargo-clock';
 
 async function startRateLimitSweep(boss: PgBoss): Promise<void> {
   const queue = 'rate-limit-sweep';
@@ -19,5 +20,8 @@ export async function startJobs(): Promise<() => Promise<void>> {
   await boss.start();
   await startRateLimitSweep(boss);
   await startHousekeeping(boss);
-  return () => boss.stop({ timeout: 5000 });
+  const stopEmbargoClock = startEmbargoClock();
+  return async () => {
+    await Promise.all([stopEmbargoClock(), boss.stop({ timeout: 5000 })]);
+  };
 }
