@@ -8,7 +8,7 @@ export interface ChartFrame {
   width: number;
   /** At least seven times the font size. */
   height: number;
-  /** That of the axis labels, after the reader's text scale. */
+  /** That of the axis labels, after the reader's text scale. Draw with the geometry's own. */
   fontSize: number;
 }
 
@@ -32,6 +32,9 @@ export interface ChartGeometry extends ChartFrame {
 const MAX_INTERVALS = 5;
 /** Room for a marker on the last point. */
 const RIGHT_MARGIN = 6;
+// Long labels in large text would leave no room to draw, so they shrink until they keep to this share.
+const MAX_LABEL_SHARE = 0.45;
+const MIN_FONT_SIZE = 8;
 
 export function layoutChart(presentation: Presentation, frame: ChartFrame): ChartGeometry {
   const { rows, columns, selection, language } = presentation;
@@ -55,6 +58,9 @@ export function layoutChart(presentation: Presentation, frame: ChartFrame): Char
   // With nothing to measure, a scale would be invented.
   const shownTicks = values.length === 0 ? [] : ticks;
   const labelX = Math.max(0, ...shownTicks.map(({ label }) => textWidth(label, fontSize)));
+  if (labelX > width * MAX_LABEL_SHARE && fontSize > MIN_FONT_SIZE) {
+    return layoutChart(presentation, { ...frame, fontSize: fontSize - 1 });
+  }
   const [left, right] = [labelX + fontSize / 2, width - RIGHT_MARGIN];
   const step = (right - left) / Math.max(rows.length, 1);
   const xOf = (index: number): number => left + (index + 0.5) * step;
