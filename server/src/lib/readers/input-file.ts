@@ -1,5 +1,5 @@
-import { detect } from 'chardet';
 import iconv from 'iconv-lite';
+import { chardet } from 'jschardet';
 import { refuse } from '../problems';
 import { LIMITS } from './limits';
 import { say } from './words';
@@ -11,7 +11,11 @@ export interface InputFile {
 
 const ZIP_SIGNATURE = '504b0304';
 const XLS_SIGNATURE = 'd0cf11e0';
-const ENCODING_SAMPLE_BYTES = 256 * 1024;
+const DETECTION = {
+  includeEncodings: ['utf-8', 'utf-16', 'utf-16-le', 'utf-16-be', 'windows-1252'],
+  // A file's first accent may be on its last line.
+  maxBytes: LIMITS.fileBytes,
+};
 
 function bufferOf({ bytes }: InputFile): Buffer {
   return Buffer.from(bytes.buffer, bytes.byteOffset, bytes.byteLength);
@@ -46,7 +50,7 @@ export function openFile(file: InputFile): string | Workbook {
       say((w) => w.notData),
       origin,
     );
-  const text = iconv.decode(bytes, detect(bytes.subarray(0, ENCODING_SAMPLE_BYTES)) ?? 'utf8');
+  const text = iconv.decode(bytes, chardet.detect(bytes, DETECTION).encoding ?? 'utf8');
   if (!/\S/.test(text))
     refuse(
       say((w) => w.empty),

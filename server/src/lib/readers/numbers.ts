@@ -47,13 +47,14 @@ export function parseNumber(text: string): ParsedNumber | null {
       ? { value: text, ambiguous: '.' }
       : { value: text, shows: '.' };
   }
-  if (text.length > 3 * MOST_DIGITS) return null;
+  // A raised digit is a footnote, which normalising would turn into one more digit.
+  if (text.length > 3 * MOST_DIGITS || /\p{No}/u.test(text)) return null;
   return (
     parseWritten(text) ??
     parseWritten(
       text
         .normalize('NFKC')
-        .replace(/^\+(?=\d)| ?[%€]$|^€ ?/g, '')
+        .replace(/^[+€] ?(?=\d)| ?(?:%|€|€\/\w+)$/g, '')
         .replace(/^[-−–] ?/, '-')
         .replaceAll('’', "'"),
     )

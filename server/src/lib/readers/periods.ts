@@ -92,15 +92,15 @@ function parseDate(text: string): string | null {
 }
 
 function parsePartBesideYear(words: string): YearPart | null {
-  // A lone 1 to 4 could be a quarter or a month.
-  if (/^(?:\d\d|[5-9])$/.test(words)) return { periodicity: 'monthly', part: Number(words) };
+  if (/^\d\d?$/.test(words)) return { periodicity: 'monthly', part: Number(words) };
   return parseYearPart(words);
 }
 
 /** Turns any usual spelling into `2023`, `2023-Q2` or `2023-05`. A date gives its month. */
 export function parsePeriod(text: string): string | null {
   if (PERIOD_PATTERN.test(text)) return text;
-  if (text.length > 40) return null;
+  // Excel shows 2023.10 as 2023.1, so that could be January or October.
+  if (text.length > 40 || /^\d{4}[.,]1$/.test(text)) return null;
   if (isWrittenAsDate(text)) return parseDate(text);
   const words = wordsOf(text.replace(/^(\d{4}) - ([1-4])$/, '$1 q$2'));
   const year = /^(?:ano |year )?(\d{4})(?: ?a1?| 0)?$/.exec(words)?.[1];

@@ -32,9 +32,3 @@ export const REQUIRED_COLUMNS: { [Table in TableName]: Column<Table>[] } = {
   publications: ['id', 'title_pt', 'theme', 'published_at', 'url'],
   releases: ['id', 'title_pt', 'theme', 'scheduled_at'],
 };
-
-/**
- * Text that a CSV download guards with an apostrophe, and import restores. It covers text that
- * already starts with apostrophes, so that every text reads back unchanged.
- */
-export const FORMULA_START = /^'*[=+\-@\t\r]/;

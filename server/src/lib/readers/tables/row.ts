@@ -1,4 +1,5 @@
 import { CODE_PATTERN } from '@miradouro/domain/api/fields';
+import { FORMULA_START } from '@miradouro/domain/export/csv';
 import type { Translated } from '@miradouro/domain/language';
 import type { Origin } from '../../problems';
 import type { DraftContent } from '../../publishing/content';
@@ -8,7 +9,7 @@ import type { ProblemList } from '../problem-list';
 import { remember } from '../remember';
 import type { Header } from './header';
 import type { FileInstants } from './instants';
-import { FORMULA_START, type Column } from './layouts';
+import type { Column } from './layouts';
 import { STATUS_WORDS, type Vocabulary } from './vocabulary';
 import { sayOfTable } from './words';
 

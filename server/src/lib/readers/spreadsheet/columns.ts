@@ -1,0 +1,115 @@
+import { cellText, isFilled, keywordOf } from '../grid/sheet';
+import { meaningsInWords } from '../signs/legend';
+import { firstValueColumn, type Block } from './blocks';
+import { distinctTexts, isDatum, isFigure } from './cells';
+
+export interface ValueColumn {
+  position: number;
+  /** The columns that hold its signs. */
+  signs: number[];
+}
+
+export interface Columns {
+  /** Those that say what a row is: its labels and its period. */
+  stubs: number[];
+  values: ValueColumn[];
+}
+
+type Role = 'stub' | 'value' | 'sign' | 'signs' | 'text' | 'empty' | 'unused';
+
+const SIGN_HEADING =
+  /^(?:\d+ )?(?:simbolos?|sina(?:l|is)(?: convenciona\w+)?|signs?|symbols?|(?:obs )?(?:flags?|status)(?: and footnotes)?|estado|notas?|notes?|obs|observacoes)$/;
+const CODE_HEADING =
+  /\b(?:cod|code|codigo|geocod|id|dico|dicofre|dtmn)\b|^(?:nuts|cae|nace|idade|age|decimals)$/;
+const LONGEST_SIGN = 5;
+
+function roleOf(block: Block, position: number, left: Role | undefined): Role {
+  const isAcross = block.timeRows.length > 0;
+  const headings = block.header.map(({ cells }) => cells[position]).filter(isFilled);
+  const heading = keywordOf(headings.at(-1));
+  const cells = block.body.map((line) => line.cells[position]).filter(isFilled);
+  if (cells.length === 0)
+    return headings.length > 0 && !SIGN_HEADING.test(heading) ? 'empty' : 'unused';
+  if (!cells.some(isFigure)) {
+    if (SIGN_HEADING.test(heading)) return 'signs';
+    const isBesideValues = left === 'value' || left === 'empty';
+    if (
+      isBesideValues &&
+      headings.length === 0 &&
+      cells.every((cell) => cellText(cell).length <= LONGEST_SIGN)
+    )
+      return 'sign';
+    if (
+      isBesideValues &&
+      !isAcross &&
+      distinctTexts(cells).every((text) => meaningsInWords(text).length > 0)
+    )
+      return 'signs';
+  }
+  if (isAcross) return cells.some(isDatum) || headings.length > 0 ? 'value' : 'text';
+  const isCode =
+    CODE_HEADING.test(heading) ||
+    (headings.length === 0 && block.header.length > 0 && left === 'text');
+  return !isCode &&
+    cells.filter(isDatum).length * 2 >=
+      cells.filter((cell) => isDatum(cell) || cellText(cell).length > 3).length &&
+    cells.some(isDatum)
+    ? 'value'
+    : 'text';
+}
+
+function findRoles(block: Block, start: number): Role[] {
+  const width = [...block.header, ...block.body].reduce(
+    (most, { cells }) => Math.max(most, cells.length),
+    0,
+  );
+  const roles: Role[] = [];
+  for (let position = 0; position < width; position++) {
+    const isStub = position < start || block.timeColumns.includes(position);
+    roles.push(isStub ? 'stub' : roleOf(block, position, roles.at(-1)));
+  }
+  return roles;
+}
+
+/** Tells labels, values and signs apart, by their headings and by what they hold. */
+export function findColumns(block: Block): Columns {
+  const isAcross = block.timeRows.length > 0;
+  // Section headings may sit in any column, and say nothing of what it holds.
+  const data = {
+    ...block,
+    body: block.body.filter(({ cells }) => cells.some(isDatum) || distinctTexts(cells).length > 1),
+  };
+  let roles = findRoles(data, firstValueColumn(block));
+  if (!isAcross && !roles.includes('value')) roles = findRoles(data, 0);
+
+  const values: ValueColumn[] = [];
+  const stubs: number[] = [];
+  roles.forEach((role, position) => {
+    const hasOwnSigns = roles[position + 1] === 'sign';
+    if (role === 'value' || (role === 'empty' && (isAcross || hasOwnSigns))) {
+      values.push({ position, signs: hasOwnSigns ? [position + 1] : [] });
+    } else if (role === 'stub' || (role === 'text' && values.length === 0)) stubs.push(position);
+  });
+
+  // A column headed "Flag" follows its values, unless the first one comes before them all.
+  const named = roles.flatMap((role, position) => (role === 'signs' ? [position] : []));
+  const signsLead = (named[0] ?? Infinity) < (values[0]?.position ?? 0);
+  for (const { position, signs } of values) {
+    const own = signsLead
+      ? named.findLast((sign) => sign < position)
+      : named.find((sign) => sign > position);
+    if (own !== undefined) signs.push(own);
+  }
+
+  // Text after the values is a remark or a translation, unless rows differ in nothing else.
+  const trailing = roles.flatMap((role, position) =>
+    role === 'text' && !stubs.includes(position) ? [position] : [],
+  );
+  const rowsRepeat = (): boolean =>
+    new Set(data.body.map(({ cells }) => stubs.map((stub) => cellText(cells[stub])).join('\0')))
+      .size < data.body.length;
+  return {
+    values,
+    stubs: !isAcross && trailing.length > 0 && rowsRepeat() ? [...stubs, ...trailing] : stubs,
+  };
+}
