@@ -13,6 +13,8 @@ export interface Palette {
   failed: string;
   hairline: string;
   scrim: string;
+  /** A CSS box shadow, for what floats over content. */
+  shadow: string;
   /** The accent, then the colours of further series and theme tints. */
   series: readonly [string, string, string, string];
 }
@@ -30,6 +32,7 @@ export const palettes: Record<Scheme, Palette> = {
     failed: '#ff8a7a',
     hairline: 'rgba(255, 255, 255, 0.08)',
     scrim: 'rgba(0, 0, 0, 0.6)',
+    shadow: '0 8px 24px rgba(0, 0, 0, 0.5)',
     series: ['#e69c3a', '#6cc3d5', '#c9a2f0', '#a9c873'],
   },
   light: {
@@ -44,6 +47,7 @@ export const palettes: Record<Scheme, Palette> = {
     failed: '#b3261e',
     hairline: 'rgba(38, 23, 13, 0.11)',
     scrim: 'rgba(38, 23, 13, 0.45)',
+    shadow: '0 8px 24px rgba(38, 23, 13, 0.22)',
     series: ['#93400a', '#0d6577', '#6f3fa8', '#4d6614'],
   },
 };
