@@ -10,7 +10,13 @@ function openPool(): pg.Pool {
   if (!connectionString) {
     throw new Error('Set DATABASE_URL, such as postgres://user:password@localhost:5432/miradouro.');
   }
-  const opened = new pg.Pool({ connectionString, max: 8, connectionTimeoutMillis: 5000 });
+  const opened = new pg.Pool({
+    connectionString,
+    max: 8,
+    connectionTimeoutMillis: 5000,
+    // Compiling a query can take seconds, far longer than any of ours runs without it.
+    options: '-c jit=off',
+  });
   opened.on('error', (error) => log.warn({ reason: error.message }, 'database connection lost'));
   // A client that is in use reports a lost connection through its next query.
   opened.on('connect', (client) => client.on('error', () => undefined));

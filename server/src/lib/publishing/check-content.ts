@@ -8,12 +8,28 @@ import {
   type IndicatorInput,
   type Item,
   type ObservationInput,
+  type ReleaseInput,
 } from './content';
 import { toInstant } from './instant';
 import { loadStructure, type Structure } from './structure';
 
 function distinct<Input extends Item>(items: Input[]): Input[] {
   return [...new Map(items.map((item) => [keyOf(item), item])).values()];
+}
+
+function settleRelease(release: ReleaseInput, published: Structure): ReleaseInput {
+  const scheduledAt = toInstant(release.scheduledAt, published.timeZone, 'scheduledAt');
+  const indicatorIds = release.indicatorIds && [...new Set(release.indicatorIds)].sort();
+  const before = published.releases.get(release.id);
+  // A file that still has the time from before a postponement does not undo it.
+  return release.origin && before?.previousScheduledAt === scheduledAt
+    ? { ...release, indicatorIds, scheduledAt: before.scheduledAt, state: before.state }
+    : { ...release, indicatorIds, scheduledAt };
+}
+
+function byPlace({ origin: a }: Problem, { origin: b }: Problem): number {
+  if (a?.file !== b?.file) return (a?.file ?? '') < (b?.file ?? '') ? -1 : 1;
+  return (a?.row ?? 0) - (b?.row ?? 0);
 }
 
 /** Published figures with so many digits that showing more decimals could show them wrongly. */
@@ -49,9 +65,8 @@ export async function checkContent(
   }
   const observations = checkObservations(content.observations, indicators);
   const longValues = await longValuesShownAnew(db, [...indicators.values()], published);
-  refuseAny(
-    itemProblems.concat(observations.problems, checkObservations(longValues, indicators).problems),
-  );
+  const shownWrongly = checkObservations(longValues, indicators).problems;
+  refuseAny(itemProblems.concat(observations.problems, shownWrongly).sort(byPlace));
 
   return {
     themes: distinct(content.themes),
@@ -62,11 +77,7 @@ export async function checkContent(
       ...publication,
       publishedAt: toInstant(publication.publishedAt, published.timeZone, 'publishedAt'),
     })),
-    releases: distinct(content.releases).map((release) => ({
-      ...release,
-      scheduledAt: toInstant(release.scheduledAt, published.timeZone, 'scheduledAt'),
-      indicatorIds: release.indicatorIds && [...new Set(release.indicatorIds)].sort(),
-    })),
+    releases: distinct(content.releases).map((release) => settleRelease(release, published)),
   };
 }
 

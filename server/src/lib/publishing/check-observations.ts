@@ -14,6 +14,7 @@ import { givenTwice, unknownCode } from './words';
 /** A JSON number carries any figure of up to this many digits exactly. */
 export const SAFE_DIGITS = 15;
 const LONGEST_NUMBER = 60;
+const MOST_PROBLEMS = 10_000;
 const DECIMAL = /^-?\d+(\.\d+)?$/;
 
 const PORTUGUESE_PERIODICITY: Record<Periodicity, string> = {
@@ -93,6 +94,13 @@ export function checkObservations(
   };
 
   for (const observation of observations) {
+    if (checked.problems.length >= MOST_PROBLEMS) {
+      report(observation, 'indicatorId', {
+        en: 'There are too many problems to go on. This row and those after it were not checked.',
+        pt: 'Há demasiados problemas para continuar. Esta linha e as seguintes não foram verificadas.',
+      });
+      break;
+    }
     const { indicatorId, period } = observation;
     const indicator = indicators.get(indicatorId);
     const problemsBefore = checked.problems.length;

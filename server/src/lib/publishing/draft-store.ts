@@ -79,7 +79,11 @@ export async function storeValues(
   draftId: number,
   rows: 'all' | 'those waiting in it',
 ): Promise<boolean> {
-  return Boolean((await db.query(STORE_VALUES, [draftId, rows === 'all'])).rowCount);
+  const { rowCount } = await db.query(STORE_VALUES, [draftId, rows === 'all']);
+  // The planner would take a draft that it has not seen for one row, and join it in quadratic time.
+  if (rowCount)
+    await db.query('analyze draft_observations (draft_id, indicator_id, period, alters)');
+  return Boolean(rowCount);
 }
 
 export async function touchDraft(db: Queryable, draftId: number): Promise<void> {

@@ -1,4 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import { recordJobRun } from '../db/job-runs';
+import { pool } from '../db/pool';
 import { log } from '../log';
 import { publishDue, timeUntilDue } from './publish-due';
 
@@ -13,6 +15,22 @@ async function tick(): Promise<number> {
   return 0;
 }
 
+async function reportFailure(reason: string): Promise<void> {
+  log.error({ reason }, 'the embargo clock failed, and keeps trying');
+  const message = {
+    en: `The embargo clock failed, and keeps trying. ${reason}`,
+    pt: `O relógio dos embargos falhou e continua a tentar. ${reason}`,
+  };
+  // The database may be what failed, and then the log has to do.
+  await recordJobRun(pool(), {
+    job: 'embargo',
+    subject: '',
+    startedAt: new Date(),
+    outcome: 'failed',
+    message,
+  }).catch(() => undefined);
+}
+
 async function run(signal: AbortSignal): Promise<void> {
   let lastFailure = '';
   while (!signal.aborted) {
@@ -22,8 +40,7 @@ async function run(signal: AbortSignal): Promise<void> {
       lastFailure = '';
     } catch (error) {
       const reason = String(error);
-      if (reason !== lastFailure)
-        log.error({ reason }, 'embargoes could not be published; retrying');
+      if (reason !== lastFailure) await reportFailure(reason);
       lastFailure = reason;
     }
     await sleep(wait, undefined, { signal }).catch(() => undefined);

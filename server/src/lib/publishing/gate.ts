@@ -19,9 +19,9 @@ export function versionOf({ at }: Change): string {
   return String(at.getTime());
 }
 
-/** Sizes a transaction for statements over a million rows, which run once and gain nothing by JIT. */
+/** Lets a transaction sort and join a million rows in memory. */
 export async function prepareForBulk(db: PoolClient): Promise<void> {
-  await db.query(`set local jit = off; set local work_mem = '64MB'`);
+  await db.query(`set local work_mem = '64MB'`);
 }
 
 async function begin(db: PoolClient, backdatedTo?: Date): Promise<Change> {

@@ -1,48 +1,18 @@
-import { recordAudit, type Actor } from '../db/audit';
+import { recordAudit } from '../db/audit';
 import type { Queryable } from '../db/pool';
 import { refuseAny } from '../problems';
-import { draftContent, type DraftContent, type IndicatorInput } from './content';
-import {
-  insertDraft,
-  NO_REASON,
-  storeItems,
-  storeValues,
-  touchDraft,
-  type DraftHeading,
-} from './draft-store';
+import { draftContent } from './content';
+import { insertDraft, NO_REASON, storeItems, storeValues, touchDraft } from './draft-store';
 import { EMBARGO_COLUMNS, underEmbargo, type Embargo } from './embargo-guard';
-import { planReleases, type PlannedPeriod } from './release-plan';
+import { CAN_WAIT, IS_OWN, type MustWait, type Submission } from './find-waiting';
+import type { PlannedPeriod } from './release-plan';
 import type { Structure } from './structure';
-import { isEdited } from './write-items';
-
-export interface Submission extends DraftHeading {
-  actor: Actor;
-  /** Publishes new periods although a release is ahead. It lifts no embargo. */
-  now?: boolean;
-}
 
 /** Values of a content that were not published, because they are under embargo. */
 export interface Waiting extends Embargo {
   values: number;
   indicatorIds: string[];
 }
-
-// Hiding a published figure reveals nothing and cannot wait.
-const CAN_WAIT = `c.outcome <> 'unchanged' and not (c.status = 'confidential' and c.old_value is not null)`;
-
-const HELD = `
-  embargoes e join draft_observations d using (draft_id)
-  where (d.indicator_id, d.period) = (c.indicator_id, c.period) and d.alters`;
-
-const IS_OWN = 'e.automatic and e.author_kind = $1 and e.author_name = $2';
-
-const BREACHES = `
-  select ${EMBARGO_COLUMNS}, c.indicator_id || ' ' || c.period as subject
-  from changes c, ${HELD} and ${CAN_WAIT} and ($3 or not (${IS_OWN} or
-    (d.value, d.status, d.withdrawn, coalesce(d.series_break, c.old_break))
-      is not distinct from (c.value, c.status, c.withdrawn, c.next_break)))`;
-
-const JOIN_HOLDERS = `update changes c set waits_in = e.draft_id from ${HELD} and ${CAN_WAIT}`;
 
 const PLAN = `json_to_recordset($1)
   as p ("indicatorId" text, period text, "draftId" int, "isFirst" boolean)`;
@@ -68,26 +38,9 @@ const WAITING = `
     from changes where waits_in is not null group by 1
   ) c on c.waits_in = e.draft_id order by e.due_at, e.draft_id`;
 
-async function refuseBreaches(
-  db: Queryable,
-  { observations }: DraftContent,
-  { actor, now = false }: Submission,
-  timeZone: string,
-): Promise<void> {
-  const { rows } = await db.query<Embargo & { subject: string }>(BREACHES, [
-    actor.kind,
-    actor.name,
-    now,
-  ]);
-  if (rows.length === 0) return;
-  const embargoes = new Map(rows.map((row) => [row.subject, row]));
-  refuseAny(
-    observations.flatMap(({ indicatorId, period, origin }) => {
-      const embargo = embargoes.get(`${indicatorId} ${period}`);
-      return embargo ? [{ origin, message: underEmbargo(embargo.subject, embargo, timeZone) }] : [];
-    }),
-  );
-}
+const DROP_EMPTY_DRAFTS = `
+  delete from drafts where automatic and state = 'scheduled'
+    and not exists (select from draft_observations where draft_id = id)`;
 
 async function draftForRelease(
   db: Queryable,
@@ -123,40 +76,37 @@ async function followPlan(
   for (const statement of FOLLOW_PLAN) await db.query(statement, [JSON.stringify(rows)]);
 }
 
-/**
- * Moves what must wait from the `changes` table into embargoed drafts. An edit to an indicator waits
- * with its values, since a new unit beside the old figures would be wrong.
- */
+/** Moves what must wait from the `changes` table into embargoed drafts. */
 export async function holdBack(
   db: Queryable,
-  content: DraftContent,
-  { before, after }: Record<'before' | 'after', Structure>,
+  { plan, indicatorEdits }: MustWait,
+  published: Structure,
   submission: Submission,
-): Promise<{ waiting: Waiting[]; indicatorsForNow: IndicatorInput[] }> {
+): Promise<Waiting[]> {
   const { actor } = submission;
   const author = [actor.kind, actor.name];
-  await db.query(`delete from changes c using ${HELD} and c.is_blank`);
-  await refuseBreaches(db, content, submission, before.timeZone);
-  await db.query(JOIN_HOLDERS);
-  if (!submission.now) await followPlan(db, await planReleases(db, after), submission);
-
+  await followPlan(db, plan, submission);
   const takenBack = await db.query<Pick<Embargo, 'draftId' | 'title'>>(TAKE_BACK, author);
   const changedDrafts = new Map(takenBack.rows.map(({ draftId, title }) => [draftId, title]));
-  const forNow = new Map(content.indicators.map((indicator) => [indicator.id, indicator]));
+
+  const unplaced = new Map(indicatorEdits);
   const waiting: Waiting[] = [];
   const { rows } = await db.query<Waiting & { isOwn: boolean }>(WAITING, author);
   for (const { isOwn, ...held } of rows) {
+    const indicators = held.indicatorIds.flatMap((id) => unplaced.get(id) ?? []);
+    for (const { id } of indicators) unplaced.delete(id);
+    const hasNewEdits = await storeItems(db, held.draftId, draftContent({ indicators }), published);
+    if (hasNewEdits && !isOwn) {
+      refuseAny(
+        indicators.map(({ id, origin }) => ({
+          origin,
+          message: underEmbargo(id, held, published.timeZone),
+        })),
+      );
+    }
+    const hasNewValues = isOwn && (await storeValues(db, held.draftId, 'those waiting in it'));
+    if (hasNewEdits || hasNewValues) changedDrafts.set(held.draftId, held.title);
     waiting.push(held);
-    const indicators = held.indicatorIds
-      .filter((id) => isEdited(before.indicators.get(id), after.indicators.get(id)))
-      .flatMap((id) => forNow.get(id) ?? []);
-    for (const { id } of indicators) forNow.delete(id);
-    if (!isOwn) continue;
-    const stored = [
-      await storeValues(db, held.draftId, 'those waiting in it'),
-      await storeItems(db, held.draftId, draftContent({ indicators }), before),
-    ];
-    if (stored.includes(true)) changedDrafts.set(held.draftId, held.title);
   }
 
   for (const [draftId, subject] of changedDrafts) {
@@ -164,8 +114,6 @@ export async function holdBack(
     await recordAudit(db, { actor, action: 'draft.scheduled', subject, detail: { draftId } });
   }
   if (waiting.length > 0) await db.query('delete from changes where waits_in is not null');
-  await db.query(`
-    delete from drafts where automatic and state = 'scheduled'
-    and not exists (select from draft_observations where draft_id = id)`);
-  return { waiting, indicatorsForNow: [...forNow.values()] };
+  await db.query(DROP_EMPTY_DRAFTS);
+  return waiting;
 }

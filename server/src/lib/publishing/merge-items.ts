@@ -62,7 +62,7 @@ function mergeRelease(
 ): ReleaseRecord {
   const state = stateOf(input, before, now);
   const indicatorIds = input.indicatorIds ?? before?.indicatorIds ?? [];
-  const earlierTime = [before?.scheduledAt, before?.previousScheduledAt].find(
+  const earlierTime = [before?.previousScheduledAt, before?.scheduledAt].find(
     (time) => time && time < input.scheduledAt,
   );
   const isAwaited = (id: string): boolean => {

@@ -4,8 +4,9 @@ import { compareObservations } from './compare-values';
 import type { DraftContent } from './content';
 import { checkHeading, NO_REASON } from './draft-store';
 import { guardCalendar, guardNewItems } from './embargo-guard';
+import { findWaiting, type Submission } from './find-waiting';
 import { changeCatalog, versionOf } from './gate';
-import { holdBack, type Submission, type Waiting } from './hold-back';
+import { holdBack, type Waiting } from './hold-back';
 import { mergeItems } from './merge-items';
 import { loadStructure } from './structure';
 import { auditCounts, summarise, type Summary } from './summary';
@@ -45,14 +46,15 @@ export function publishContent(
 
     onStep?.('comparing');
     await compareObservations(db, content.observations);
-    const structures = { before, after: mergeItems(before, content) };
-    const { waiting, indicatorsForNow } = await holdBack(db, content, structures, options);
+    const mustWait = await findWaiting(db, content, before, options);
 
     onStep?.('publishing');
-    const items = { ...content, indicators: indicatorsForNow };
+    const indicators = content.indicators.filter(({ id }) => !mustWait.indicatorEdits.has(id));
+    const items = { ...content, indicators };
     const after = mergeItems(before, items);
-    const summary = await summarise(db, items, before, after);
     await writeItems(change, before, after);
+    const waiting = await holdBack(db, mustWait, before, options);
+    const summary = await summarise(db, items, before, after);
     await writeValues(change, reason);
     const detail = auditCounts(summary);
     if (change.isPublic || Object.keys(detail).length > 0) {

@@ -60,8 +60,9 @@ function readinessOf({
 }: Row): Readiness {
   if (state === 'published') return 'published';
   const missing = missingIndicatorIds.length;
-  const hasContent = indicatorCount > 0 || drafts.some((draft) => draft.state === 'scheduled');
-  if (missing === 0 && hasContent && !isOverdue) return 'ready';
+  const isCovered =
+    (indicatorCount > 0 && !isOverdue) || drafts.some((draft) => draft.state === 'scheduled');
+  if (missing === 0 && isCovered) return 'ready';
   if (missing > 0 && missing < indicatorCount) return 'partial';
   return drafts.length > 0 ? 'drafted' : 'missing';
 }
