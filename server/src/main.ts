@@ -1,6 +1,6 @@
 // A Next.js custom server: https://nextjs.org/docs/app/guides/custom-server
 // `next start` cannot see a client's socket address, refuse to start on a wrong setting,
-// hold thousands of streams cheaply, or close them before it exits.
+// send a reply that is already compressed, or hold thousands of streams cheaply.
 import { settings } from './lib/settings';
 
 // React and Next.js read these as they load, so they are imported afterwards.

@@ -3,9 +3,10 @@ import { DEVICE_HEADER } from '@miradouro/domain/api/fields';
 import { OPERATIONS } from '../lib/http/operations';
 import { HttpProblem } from '../lib/http/problem';
 
-const ROUTES = OPERATIONS.map(({ method, path }) => ({
+const ROUTES = OPERATIONS.map(({ id, method, path }) => ({
+  operation: id,
   methods: method === 'GET' ? ['GET', 'HEAD'] : [method],
-  pattern: new RegExp(`^/api${path.replaceAll('.', '\\.').replace(/\{\w+\}/g, '[^/]+')}$`),
+  pattern: new RegExp(`^/api${path.replaceAll('.', '\\.').replace(/\{\w+\}/g, '([^/]+)')}$`),
 }));
 
 // The public API uses no cookies, so any site may call it.
@@ -24,11 +25,20 @@ const REQUEST_HEADERS = [
   DEVICE_HEADER,
 ].join(', ');
 
-/** Answers preflights and refuses what the API lacks. Gives true when the call may go on. */
-export function admitApiCall(method: string, path: string, response: ServerResponse): boolean {
+/** Names the operation called and the ID in its path. Gives null after answering a preflight. */
+export function admitApiCall(
+  method: string,
+  path: string,
+  response: ServerResponse,
+): { operation: string; id: string } | null {
   response.setHeaders(OPEN_TO_ALL);
-  const methods = ROUTES.flatMap((route) => (route.pattern.test(path) ? route.methods : []));
-  if (methods.includes(method)) return true;
+  const routes = ROUTES.filter(({ pattern }) => pattern.test(path));
+  const called = routes.find(({ methods }) => methods.includes(method));
+  if (called) {
+    const id = decodeURIComponent(called.pattern.exec(path)?.[1] ?? '');
+    return { operation: called.operation, id };
+  }
+  const methods = routes.flatMap((route) => route.methods);
   const allow = [...methods, 'OPTIONS'].join(', ');
   if (method === 'OPTIONS') {
     response.writeHead(204, {
@@ -37,7 +47,7 @@ export function admitApiCall(method: string, path: string, response: ServerRespo
       'Access-Control-Max-Age': '86400',
     });
     response.end();
-    return false;
+    return null;
   }
   throw methods.length === 0
     ? new HttpProblem(404, 'The API has no such route. /api/openapi.json lists them.')

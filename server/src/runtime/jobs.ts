@@ -1,5 +1,5 @@
 import PgBoss from 'pg-boss';
-import { pool } from '../lib/db/pool';
+import { pool, transaction } from '../lib/db/pool';
 import { forgetExpiredCounts } from '../lib/db/rate-limit';
 import { startHousekeeping } from '../lib/desk/housekeeping';
 import { log } from '../lib/log';
@@ -17,9 +17,13 @@ export async function startJobs(): Promise<() => Promise<void>> {
   // pg-boss shares the pool, which keeps a process's connections few.
   const boss = new PgBoss({ db: { executeSql: (text, values) => pool().query(text, values) } });
   boss.on('error', ({ message }) => log.warn({ reason: message }, 'job queue failed'));
-  await boss.start();
-  await startRateLimitSweep(boss);
-  await startHousekeeping(boss);
+  await transaction(async (db) => {
+    // Two processes that create pg-boss's queues at the same moment deadlock.
+    await db.query(`select pg_advisory_xact_lock(hashtext('miradouro.jobs'))`);
+    await boss.start();
+    await startRateLimitSweep(boss);
+    await startHousekeeping(boss);
+  });
   const stopEmbargoClock = startEmbargoClock();
   return async () => {
     await Promise.all([stopEmbargoClock(), boss.stop({ timeout: 5000 })]);

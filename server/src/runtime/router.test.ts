@@ -70,7 +70,7 @@ describe('the web build', () => {
   });
 });
 
-test.each(['/admin', '/i/gdp', '/sitemap.xml', '/robots.txt', '/api/catalog'])(
+test.each(['/admin', '/i/gdp', '/sitemap.xml', '/robots.txt', '/api/requests'])(
   '%s goes to Next.js',
   async (path) => expect((await get(path)).body).toMatch(/^next/),
 );

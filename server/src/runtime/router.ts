@@ -1,16 +1,17 @@
 import type { IncomingMessage, RequestListener, ServerResponse } from 'node:http';
 import { asProblem, HttpProblem } from '../lib/http/problem';
 import { admitApiCall } from './api-gate';
-import type { ChangeStream } from './change-stream';
 import { forwardingFilter } from './forwarding';
+import { PUBLIC_READS } from './public-reads';
 import { allowOwnScripts, protectData, protectPage } from './security-headers';
+import { writePrepared } from './write-prepared';
 
 type Handler = (request: IncomingMessage, response: ServerResponse) => void | Promise<void>;
 
 interface Destinations {
   next: Handler;
   webApp: Handler;
-  changes: ChangeStream;
+  changes: Handler;
 }
 
 const API = /^\/api(\/|$)/;
@@ -18,6 +19,8 @@ const RENDERED_BY_NEXT = /^\/((admin|i|_next)(\/|$)|__nextjs|sitemap\.xml$|robot
 const KNOWN_METHODS = ['GET', 'HEAD', 'POST', 'PUT', 'PATCH', 'DELETE', 'OPTIONS'];
 
 function checkEncoding(path: string): void {
+  // Next.js would read it as a slash, and so as another address than the one routed here.
+  if (path.includes('\\')) throw new HttpProblem(400, 'The address has a backslash.');
   try {
     decodeURIComponent(path);
   } catch {
@@ -45,8 +48,11 @@ export function router(
     checkEncoding(path);
     if (API.test(path)) {
       protectData(response);
-      if (!admitApiCall(method, path, response)) return;
-      return path === '/api/changes' ? changes.open(response) : next(request, response);
+      const call = admitApiCall(method, path, response);
+      if (!call) return;
+      const read = PUBLIC_READS[call.operation];
+      if (read) return writePrepared(request, response, await read({ url, id: call.id }));
+      return (call.operation === 'streamChanges' ? changes : next)(request, response);
     }
     protectPage(response);
     if (!RENDERED_BY_NEXT.test(path) || !KNOWN_METHODS.includes(method)) {

@@ -46,7 +46,11 @@ export async function serve({ PORT, HOST, TRUSTED_PROXIES }: Settings): Promise<
   const server = createServer(
     { keepAliveTimeout: KEEP_ALIVE_MS },
     router(
-      { next: app.getRequestHandler(), webApp: webBuild(WEB_BUILD), changes },
+      {
+        next: app.getRequestHandler(),
+        webApp: webBuild(WEB_BUILD),
+        changes: (_request, response) => changes.open(response),
+      },
       TRUSTED_PROXIES,
     ),
   );

@@ -20,12 +20,12 @@ export function checked<Schema extends z.ZodType>(
 }
 
 export function readQuery<Schema extends z.ZodObject>(
-  request: Request,
+  { url }: { url: string },
   schema: Schema,
 ): z.output<Schema> {
   // An empty parameter counts as absent, and a repeated one as a list with commas.
   const given = new Map<string, string>();
-  for (const [name, value] of new URL(request.url).searchParams) {
+  for (const [name, value] of new URL(url, 'http://localhost').searchParams) {
     if (value !== '') given.set(name, given.has(name) ? `${given.get(name)},${value}` : value);
   }
   return checked(schema, Object.fromEntries(given));

@@ -1,5 +1,6 @@
 import { Validator } from '@seriousme/openapi-schema-validator';
 import { expect, test } from 'vitest';
+import { PUBLIC_READS } from '../../runtime/public-reads';
 import { openApiDocument } from './openapi';
 
 const document = JSON.parse(JSON.stringify(openApiDocument()));
@@ -16,11 +17,13 @@ test('describes exactly the routes that exist', () => {
     const path = file.replace(/^.*\/api|\/route\.ts$/g, '').replace(/\[(\w+)\]/g, '{$1}');
     return Object.keys(handlers).map((method) => `${method.toLowerCase()} ${path}`);
   });
+  const besideNext = [...Object.keys(PUBLIC_READS), 'streamChanges'];
   const described = Object.entries(document.paths).flatMap(([path, methods]) =>
-    Object.keys(methods).map((method) => `${method} ${path}`),
+    Object.entries(methods).map(([method, { operationId }]) =>
+      besideNext.includes(operationId) ? operationId : `${method} ${path}`,
+    ),
   );
-  const servedBesideNext = 'get /changes';
-  expect(described.sort()).toEqual([...routes, servedBesideNext].sort());
+  expect(described.sort()).toEqual([...routes, ...besideNext].sort());
 });
 
 test('carries the limits that the server enforces', () => {

@@ -1,28 +1,16 @@
-import Negotiator from 'negotiator';
 import { hash } from 'node:crypto';
-import { promisify } from 'node:util';
-import { brotliCompress, constants, gzip } from 'node:zlib';
 
 type Bytes = Buffer<ArrayBuffer>;
-
-// Higher Brotli qualities save a few per cent, and hold up the first reader of a new version.
-const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 6 } };
-const COMPRESSORS = {
-  br: (bytes: Bytes): Promise<Bytes> => promisify(brotliCompress)(bytes, BROTLI),
-  gzip: (bytes: Bytes): Promise<Bytes> => promisify(gzip)(bytes),
-};
-type Encoding = keyof typeof COMPRESSORS;
-const ENCODINGS = Object.keys(COMPRESSORS) as Encoding[];
 
 /** A public body that is serialised once, and compressed once for each encoding asked for. */
 export interface PreparedReply {
   type: string;
   tag: string;
   bytes: Bytes;
-  compressed: Partial<Record<Encoding, Promise<Bytes>>>;
+  compressed: Record<string, Promise<Buffer>>;
 }
 
-export function prepareText(text: string, type: string): PreparedReply {
+export function prepareText(text: string | Buffer, type: string): PreparedReply {
   const bytes = Buffer.from(text);
   const tag = `"${hash('sha256', bytes, 'base64url').slice(0, 16)}"`;
   return { type, tag, bytes, compressed: {} };
@@ -42,26 +30,19 @@ export function publicCacheHeaders(): Record<string, string> {
   };
 }
 
-export function notModified(): Response {
-  return new Response(null, { status: 304, headers: publicCacheHeaders() });
+export function replyHead(
+  { tag, type }: PreparedReply,
+  heldTags: string | null | undefined,
+): { status: number; headers: Record<string, string> } {
+  const headers = publicCacheHeaders();
+  headers.ETag = `W/${tag}`;
+  if (heldTags?.includes(tag)) return { status: 304, headers };
+  headers['Content-Type'] = type;
+  return { status: 200, headers };
 }
 
-export async function sendPrepared(request: Request, reply: PreparedReply): Promise<Response> {
-  const headers = publicCacheHeaders();
-  headers.ETag = `W/${reply.tag}`;
-  if (request.headers.get('If-None-Match')?.includes(reply.tag)) {
-    return new Response(null, { status: 304, headers });
-  }
-  const accepted = new Negotiator({
-    headers: { 'accept-encoding': request.headers.get('Accept-Encoding') ?? '' },
-  }).encodings(ENCODINGS);
-  const encoding = ENCODINGS.find((name) => accepted.includes(name));
-  let { bytes } = reply;
-  if (encoding) {
-    bytes = await (reply.compressed[encoding] ??= COMPRESSORS[encoding](bytes));
-    headers['Content-Encoding'] = encoding;
-  }
-  headers['Content-Type'] = reply.type;
-  headers['Content-Length'] = String(bytes.length);
-  return new Response(bytes, { headers });
+/** For a Next.js route, which compresses by itself. */
+export function sendPrepared(request: Request, reply: PreparedReply): Response {
+  const head = replyHead(reply, request.headers.get('If-None-Match'));
+  return new Response(head.status === 304 ? null : reply.bytes, head);
 }

@@ -1,15 +1,15 @@
 import pg from 'pg';
 import { beforeAll, beforeEach, expect, test, vi } from 'vitest';
 import { withTestDatabase } from '../../../../dev/testing/database';
-import { callRoute, publishHere } from '../../../../dev/testing/routes';
+import { callRoute, publishHere, withPublicReads } from '../../../../dev/testing/routes';
 import { figure, SMALL_REGION } from '../../../../dev/testing/small-region';
-import { GET as getCatalog } from '../../app/api/catalog/route';
 import { GET as getHealth } from '../../app/api/health/route';
 import { pool } from '../db/pool';
 import { catalogReply } from './replies';
 import { publicStore } from './store';
 
 withTestDatabase();
+const get = withPublicReads();
 beforeAll(async () => void (await publishHere(SMALL_REGION)));
 
 let changes;
@@ -55,7 +55,7 @@ test('finds a change whose notification never came', async () => {
 
 test('catches up at once for a caller who has heard of a later version', async () => {
   const catalogVersion = await changeInSilence();
-  const reply = await callRoute(getCatalog, { query: `v=${catalogVersion}` });
+  const reply = await get(`/catalog?v=${catalogVersion}`);
   expect(await reply.json()).toMatchObject({ catalogVersion });
 });
 
@@ -69,8 +69,8 @@ test('serves what it holds while the database is away, and recovers by itself', 
     name,
   ]);
   await eventually(async () => expect((await callRoute(getHealth)).status).toBe(503));
-  expect((await callRoute(getCatalog)).status).toBe(200);
-  expect((await callRoute(getCatalog, { query: 'v=99999999999999' })).status).toBe(503);
+  expect((await get('/catalog')).status).toBe(200);
+  expect((await get('/catalog?v=99999999999999')).status).toBe(503);
 
   await admin.query(`alter database ${name} allow_connections true`);
   await admin.end();

@@ -1,13 +1,12 @@
 import { addDays } from 'date-fns';
 import ICAL from 'ical.js';
 import { beforeAll, expect, test } from 'vitest';
-import { withTestDatabase } from '../../../../../dev/testing/database';
-import { callRoute, publishHere } from '../../../../../dev/testing/routes';
-import { SMALL_REGION, TESTER } from '../../../../../dev/testing/small-region';
-import { setAuthority } from '../../../lib/publishing/authority';
-import { postponeRelease } from '../../../lib/publishing/edit-releases';
-import { removeTheme } from '../../../lib/publishing/edit-themes';
-import { GET } from './route';
+import { withTestDatabase } from '../../../../dev/testing/database';
+import { publishHere, withPublicReads } from '../../../../dev/testing/routes';
+import { SMALL_REGION, TESTER } from '../../../../dev/testing/small-region';
+import { setAuthority } from '../publishing/authority';
+import { postponeRelease } from '../publishing/edit-releases';
+import { removeTheme } from '../publishing/edit-themes';
 
 const YEAR = new Date().getFullYear() + 1;
 const LONG_TITLE = `Estatísticas da população: ${'óbitos, emigração e nupcialidade; '.repeat(4)}🙂`;
@@ -18,6 +17,7 @@ function release(id, themeId, scheduledAt, more) {
 }
 
 withTestDatabase();
+const get = withPublicReads();
 beforeAll(async () => {
   const daysAgo = (days) => addDays(Date.now(), -days).toISOString();
   await publishHere(SMALL_REGION);
@@ -35,7 +35,7 @@ beforeAll(async () => {
 });
 
 async function feed(query) {
-  const reply = await callRoute(GET, { query });
+  const reply = await get(`/calendar.ics?${query}`);
   expect(reply.headers.get('Content-Type')).toBe('text/calendar; charset=utf-8');
   const text = await reply.text();
   const calendar = new ICAL.Component(ICAL.parse(text));
@@ -98,5 +98,5 @@ test('a theme that was removed breaks no subscription, even as its only theme', 
 
 test.each(['', 'themes=', 'themes=,', 'themes=astrology', 'themes=tourism&lang=fr'])(
   '"%s" is a 400',
-  async (query) => expect((await callRoute(GET, { query })).status).toBe(400),
+  async (query) => expect((await get(`/calendar.ics?${query}`)).status).toBe(400),
 );
