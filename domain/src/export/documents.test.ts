@@ -1,0 +1,71 @@
+import { describe, expect, test } from 'vitest';
+import { sourceOf } from '../../testing/figures';
+import { reportOf } from '../../testing/reports';
+import { chartCard } from './chart-card';
+import { citationOf } from './citation';
+import { printedReport } from './printed-report';
+
+describe('the printed report', () => {
+  const values = Array.from({ length: 99 }, (_, index) => 1000 + index);
+  const html = printedReport(
+    reportOf(sourceOf('2015-01', [...values, { value: 7, status: 'provisional' }]), {
+      range: 'all',
+    }),
+  );
+
+  test('gives each page a header, the legend and the source, and loses no row', () => {
+    const pages = html.split('<section>').slice(1);
+    expect(pages.map((page) => page.match(/scope="row"/g).length)).toEqual([14, 38, 38, 10]);
+    for (const page of pages) {
+      expect(page).toContain('<thead>');
+      expect(page).toContain('p\u00a0provisional');
+      expect(page).toContain('Source: Census · Island Statistics · CC BY 4.0');
+    }
+  });
+
+  test('holds its chart, and loads nothing', () => {
+    expect(html).toContain('<svg');
+    expect(html).not.toMatch(/\b(src|href)=|url\(|@import/);
+  });
+});
+
+describe('the chart image', () => {
+  test('has the title, unit, last point and source, in the proportions of a link preview', () => {
+    const card = chartCard(
+      reportOf(sourceOf('2024', [10, { value: 1200, status: 'provisional' }])),
+    );
+    for (const text of ['Resident population', 'persons', '2025: 1,200 persons, provisional']) {
+      expect(card.svg).toContain(`>${text}<`);
+    }
+    expect(card.svg).toContain('Source: Census');
+    expect(card).toMatchObject({ width: 800, height: 420 });
+  });
+
+  test('grows for a long title', () => {
+    const card = chartCard(
+      reportOf(sourceOf('2024', [1], { nameEn: 'A very long name '.repeat(14) })),
+    );
+    expect(card.height).toBeGreaterThan(420);
+  });
+});
+
+test('markup in any text stays text', () => {
+  const text = '"><script>alert(1)</script>';
+  const report = reportOf(
+    sourceOf('2024', [1], { nameEn: text, unitEn: text, definitionEn: text, source: text }),
+  );
+  for (const output of [printedReport(report), chartCard(report).svg]) {
+    expect(output).not.toContain('<script');
+    expect(output).toContain('&quot;&gt;&lt;script&gt;');
+  }
+});
+
+test('a citation names the authority, title, source, dates and link', () => {
+  const source = sourceOf('2024', [1], { source: 'INE, I.P.' });
+  expect(
+    citationOf(reportOf(source), source.indicator, 'https://statistics.example/i/population'),
+  ).toBe(
+    'Island Statistics. Resident population [Data set]. Source: INE, I.P. Last update: 15 Jun 2026. ' +
+      'Accessed: 7 Jan 2027. https://statistics.example/i/population',
+  );
+});
