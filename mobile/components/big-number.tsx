@@ -21,12 +21,15 @@ interface BigNumberProps {
   text: string;
   size?: number;
   color?: string;
+  /** The width that it must fit, when that is less than the column's. */
+  room?: number;
 }
 
 /** A screen's main figure. It shrinks to fit the column, and so never wraps or clips. */
-export function BigNumber({ text, size = 46, color }: BigNumberProps): ReactNode {
+export function BigNumber({ text, size = 46, color, room }: BigNumberProps): ReactNode {
   const palette = usePalette();
-  const fontSize = Math.floor(Math.min(size * useTextScale(), useColumnWidth() / widthInEms(text)));
+  const column = useColumnWidth();
+  const fontSize = Math.floor(Math.min(size * useTextScale(), (room ?? column) / widthInEms(text)));
   return (
     <Text
       tabular

@@ -1,0 +1,1 @@
+export { SubthemeScreen as default } from '../../../../features/themes/subtheme-screen';

@@ -1,0 +1,27 @@
+import type { Catalog, Indicator, Publication } from '@miradouro/domain/api/catalog';
+
+export type NewItem = Indicator | Publication;
+
+export function isPublication(item: NewItem): item is Publication {
+  return 'url' in item;
+}
+
+/** Latest first. Among items published together, themes take turns. */
+export function newestItems(
+  { indicators, publications }: Pick<Catalog, 'indicators' | 'publications'>,
+  count: number,
+): NewItem[] {
+  const turnsTaken = new Map<string, number>();
+  return [...indicators.filter(({ latestPeriod }) => latestPeriod !== ''), ...publications]
+    .map((item) => {
+      const time = Date.parse(isPublication(item) ? item.publishedAt : item.lastUpdated);
+      // A publication has a turn of its own, or the figures released with it would crowd it out.
+      const batch = `${time} ${item.themeId} ${isPublication(item)}`;
+      const turn = turnsTaken.get(batch) ?? 0;
+      turnsTaken.set(batch, turn + 1);
+      return { item, time, turn };
+    })
+    .sort((a, b) => b.time - a.time || a.turn - b.turn)
+    .slice(0, count)
+    .map(({ item }) => item);
+}

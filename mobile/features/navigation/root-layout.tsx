@@ -1,0 +1,27 @@
+import { useFonts } from 'expo-font';
+import { SplashScreen } from 'expo-router';
+import { useEffect, type ReactNode } from 'react';
+import { Platform } from 'react-native';
+import { ICON_FONT_FILE } from '../../components/icon';
+import { DataProvider } from '../../lib/data-provider';
+import { FONT_FILES } from '../../lib/theme/font-files';
+import { AppFrame } from './app-frame';
+import { ScreenStack } from './screen-stack';
+
+void SplashScreen.preventAutoHideAsync();
+
+function Screens(): ReactNode {
+  useEffect(() => void SplashScreen.hideAsync(), []);
+  return <ScreenStack />;
+}
+
+export function RootLayout(): ReactNode {
+  const [loaded, error] = useFonts({ ...FONT_FILES, ...ICON_FONT_FILE });
+  // A browser redraws text when its font arrives. A phone needs the font first.
+  const canDrawText = Platform.OS === 'web' || loaded || error !== null;
+  return (
+    <DataProvider>
+      <AppFrame>{canDrawText && <Screens />}</AppFrame>
+    </DataProvider>
+  );
+}
