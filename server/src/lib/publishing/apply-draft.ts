@@ -38,7 +38,7 @@ export async function applyDraft(change: Change, draft: Draft, actor: Actor): Pr
   const summary = { ...(await summarise(db, items, before, after)), itemConflicts };
 
   await writeItems(change, before, after);
-  await writeValues(change, draft.reason);
+  await writeValues(change, summary, draft.reason);
   const closed = await db.query(CLOSE_RELEASE, [draft.releaseId, change.now]);
   if (closed.rowCount) change.isPublic = true;
 

@@ -55,7 +55,7 @@ export function publishContent(
     await writeItems(change, before, after);
     const waiting = await holdBack(db, mustWait, before, options);
     const summary = await summarise(db, items, before, after);
-    await writeValues(change, reason);
+    await writeValues(change, summary, reason);
     const detail = auditCounts(summary);
     if (change.isPublic || Object.keys(detail).length > 0) {
       await recordAudit(db, { actor, action: 'draft.published', subject: title, detail });

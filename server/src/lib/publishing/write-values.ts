@@ -1,27 +1,31 @@
 import type { Translated } from '@miradouro/domain/language';
 import { versionOf, type Change } from './gate';
 import { refreshHeadlines } from './headlines';
+import type { Summary } from './summary';
 
 const APPLIES = `c.outcome in ('new', 'revised')`;
 const SAME_PERIOD = 'c.indicator_id = t.indicator_id and c.period = t.period';
 const NOW_CONFIDENTIAL = `${APPLIES} and c.next_status = 'confidential'`;
 
+// When two drafts of one instant revise a period, the public only ever saw the first old value.
 const KEEP_REPLACED = `
   insert into revisions
     (indicator_id, period, revised_at, previous_value, previous_status, reason_pt, reason_en)
-  select indicator_id, period, $1, old_value, old_status, $2, $3 from changes
+  select indicator_id, period, $1, old_value, old_status, $2, $3 from changes c
   where outcome = 'revised' and next_status <> 'confidential'
     and old_value is not null and old_value is distinct from next_value
-  on conflict do nothing`;
+    and not exists (select from revisions t where ${SAME_PERIOD} and t.revised_at = $1)
+  order by 1, 2`;
 
-const UPDATE_OBSERVATIONS = `
-  update observations t set value = c.next_value, status = c.next_status, series_break = c.next_break
-  from changes c where ${SAME_PERIOD} and ${APPLIES} and c.old_status is not null`;
+// Replacing rows in key order is faster than updating them in the order of a join.
+const DELETE_REPLACED = `
+  delete from observations t using changes c
+  where ${SAME_PERIOD} and ${APPLIES} and c.old_status is not null`;
 
 const INSERT_OBSERVATIONS = `
   insert into observations (indicator_id, period, value, status, series_break)
   select indicator_id, period, next_value, next_status, next_break
-  from changes c where ${APPLIES} and old_status is null order by 1, 2`;
+  from changes c where ${APPLIES} order by 1, 2`;
 
 const WIPE_REVISIONS = `
   delete from revisions t using changes c where ${SAME_PERIOD} and ${NOW_CONFIDENTIAL}`;
@@ -65,22 +69,23 @@ const CLOSE_DELIVERED_RELEASES = `
     from release_indicators join indicators i on i.id = indicator_id where release_id = r.id)`;
 
 /** Publishes the new and revised rows of the `changes` table, with all that follows from them. */
-export async function writeValues(change: Change, reason: Translated): Promise<void> {
+export async function writeValues(
+  change: Change,
+  summary: Summary,
+  reason: Translated,
+): Promise<void> {
   const { db, at } = change;
-  const { rows } = await db.query<{ id: string }>(
-    `select distinct indicator_id as id from changes c where ${APPLIES}`,
-  );
-  if (rows.length === 0) return;
+  const ids = summary.valuesByIndicator
+    .filter((counts) => counts.new + counts.revised > 0)
+    .map(({ indicatorId }) => indicatorId);
+  if (ids.length === 0) return;
   change.isPublic = true;
 
   await db.query(KEEP_REPLACED, [at, reason.pt, reason.en]);
-  for (const statement of [UPDATE_OBSERVATIONS, INSERT_OBSERVATIONS, WIPE_REVISIONS, WIPE_DRAFTS]) {
+  for (const statement of [DELETE_REPLACED, INSERT_OBSERVATIONS, WIPE_REVISIONS, WIPE_DRAFTS]) {
     await db.query(statement);
   }
-  const extended = await refreshHeadlines(
-    change,
-    rows.map(({ id }) => id),
-  );
+  const extended = await refreshHeadlines(change, ids);
   await db.query(DELIVER_TO_RELEASES, [extended, at, versionOf(change)]);
   await db.query(CLOSE_DELIVERED_RELEASES, [extended, at]);
   await db.query(ANNOUNCE_FIGURES, [extended, at, versionOf(change)]);
