@@ -58,12 +58,8 @@ export function createSync(
   }
 
   function syncByItself(): void {
-    if (heldForWifi.getState()) {
-      catalogSync.cancel();
-      connection.check();
-    } else {
-      void pull(downloads.update).then(usage.send);
-    }
+    if (heldForWifi.getState()) connection.check();
+    else void pull(downloads.update).then(usage.send);
     void requests.sync();
     connection.retryNow();
     changes.retryNow();
@@ -86,7 +82,10 @@ export function createSync(
         syncByItself();
       }),
       connection.store.subscribe((now, before) => now.online && !before.online && syncByItself()),
-      heldForWifi.subscribe(syncByItself),
+      heldForWifi.subscribe((isHeld) => {
+        if (isHeld) catalogSync.cancel();
+        syncByItself();
+      }),
       // Browsers allow few connections to one server, so a hidden tab gives its stream up.
       foreground.subscribe((isInFront) => {
         stopListening?.();
