@@ -20,7 +20,7 @@ test.each([
   ['DTSTART;TZID=Europe/Lisbon:20270107T110000', '2027-01-07T11:00:00Z'],
   ['DTSTART:20270701T110000', '2027-07-01T11:00:00'],
   ['DTSTART;VALUE=DATE:20270701', '2027-07-01'],
-  ['DTSTART:20270701', '2027-07-01'],
+  ['DTSTART:20270701 ', '2027-07-01'],
 ])('%s is %s', (start, scheduledAt) => {
   expect(read(event(start)).releases).toMatchObject([{ title: 'Preços, março', scheduledAt }]);
 });

@@ -103,7 +103,12 @@ function readEvents(file: string, events: Component[], notices: Problem[]): Read
 
 export function readCalendar(file: string, text: string): CalendarReading {
   try {
-    const parsed = ICAL.parse(text.trim().replace(/\r\n?/g, '\n')) as unknown[];
+    const parsed = ICAL.parse(
+      text
+        .trim()
+        .replace(/\r\n?/g, '\n')
+        .replace(/(?<! ) +\n(?![ \t])/g, '\n'),
+    ) as unknown[];
     const calendars = (typeof parsed[0] === 'string' ? [parsed] : parsed) as unknown[][];
     const notices: Problem[] = [];
     const releases = calendars

@@ -5,6 +5,7 @@ export const LIMITS = {
   /** A workbook is a zip archive. This bounds its content. */
   unpackedBytes: 100 * MEGABYTE,
   cells: 10_000_000,
+  rows: 2_000_000,
   /** In one statistical file, empty ones included. */
   observations: 2_000_000,
   /** Past this many, problems are counted and not listed. */

@@ -12,7 +12,7 @@ import { parsePeriod } from './periods';
 import { timelessTitle } from './series/titles';
 
 const SPELLINGS = {
-  '2023': '2023|Ano 2023|2023.0|2023-A1|２０２３',
+  '2023': '2023|2 023|Ano 2023|2023.0|2023-A1|２０２３',
   '2023-Q2':
     '2023Q2|2023-q2|2023K2|2023T2|2023TII|2T2023|2T23|2023 - 2|2.º Trimestre de 2023|2nd Quarter 2023|T2 2023|2º trim. 2023|II Trimestre 2023|Q2/2023',
   '2023-05':

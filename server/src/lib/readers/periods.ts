@@ -102,7 +102,9 @@ export function parsePeriod(text: string): string | null {
   // Excel shows 2023.10 as 2023.1, so that could be January or October.
   if (text.length > 40 || /^\d{4}[.,]1$/.test(text)) return null;
   if (isWrittenAsDate(text)) return parseDate(text);
-  const words = wordsOf(text.replace(/^(\d{4}) - ([1-4])$/, '$1 q$2'));
+  const words = wordsOf(
+    text.replace(/^(\d{4}) - ([1-4])$/, '$1 q$2').replace(/^(\d)[\s.,](\d{3})$/, '$1$2'),
+  );
   const year = /^(?:ano |year )?(\d{4})(?: ?a1?| 0)?$/.exec(words)?.[1];
   if (year) return PERIOD_PATTERN.test(year) && !/[-/]0$/.test(text) ? year : null;
   const match =

@@ -9,6 +9,8 @@ import { flagReader, type FlagReader } from './signs/read-flag';
 import { PERIODICITY_WORDS } from './tables/vocabulary';
 import { say } from './words';
 
+const LAST_HEADER_ROW = 50;
+
 /** Confidentiality codes share letters with statuses, so all but C follow a bar, as at Eurostat. */
 const RESTRICTIONS: Legend = new Map(
   [...'NDSAOTGME'].map((code) => [`|${code}`, ['confidential']]),
@@ -69,7 +71,8 @@ export function readSdmxCsv(sheet: Sheet, options: ReadOptions): SeriesReading |
   let header: SdmxHeader | undefined;
 
   sheet.eachRow((cells, row, unfinished) => {
-    if (!header || /^TIME_PERIOD/i.test(textAt(cells, header.period))) {
+    if (!header && row > LAST_HEADER_ROW) return;
+    if (!header || /^TIME.PERIOD/i.test(textAt(cells, header.period))) {
       header = parseSdmxHeader(cells.map(cellText));
       return;
     }

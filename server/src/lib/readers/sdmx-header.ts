@@ -21,7 +21,7 @@ export interface SdmxHeader {
   multiplier?: Component;
 }
 
-const STRUCTURAL = /^(?:DATAFLOW|STRUCTURE(?:_ID|_NAME)?|ACTION|LAST.UPDATE)$/;
+const STRUCTURAL = /^(?:DATAFLOW|STRUCTURE(?:_ID|_NAME)?|ACTION|LAST_UPDATE)$/;
 const OF_OBSERVATION = /^(?:TIME_PERIOD|TIME_FORMAT|CONF_STATUS|DECIMALS|UNIT_MULT)$|OBS_/;
 
 /** With "labels=both", headings and cells read `code: name`. */
@@ -34,6 +34,7 @@ function componentsOf(headings: string[]): Component[] {
   const ids = headings.map((heading) =>
     codeIn(heading)
       .replace(/\[.*\]$/, '')
+      .replaceAll(' ', '_')
       .toUpperCase(),
   );
   const hasNames = ids.includes('STRUCTURE_NAME');

@@ -46,6 +46,13 @@ describe('periods across', () => {
     ]);
   });
 
+  test('labels after the values', () => {
+    expect(outline('2023;2022;Ilha', '2;1;Sul', '4;3;Norte')).toEqual([
+      'Sul: 2022=1, 2023=2',
+      'Norte: 2022=3, 2023=4',
+    ]);
+  });
+
   test('sizes of dwellings are not quarters', () => {
     expect(outline(';2023;;', ';T0;T1;T2', 'Sul;1;2;3')).toEqual([
       'Sul/T0: 2023=1',

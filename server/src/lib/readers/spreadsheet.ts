@@ -6,7 +6,7 @@ import { timelessTitle } from './series/titles';
 import { readLegend } from './signs/legend';
 import { flagReader } from './signs/read-flag';
 import type { SignSource } from './signs/tables';
-import { findBlocks, toLine, type Line } from './spreadsheet/blocks';
+import { findBlocks, toLine, type Block, type Line } from './spreadsheet/blocks';
 import { isFigure, isPlainFigure } from './spreadsheet/cells';
 import { collectTable } from './spreadsheet/collect-table';
 import { readTable, type Table } from './spreadsheet/table';
@@ -62,6 +62,18 @@ function linesOf(sheet: Sheet): Line[] {
   return lines;
 }
 
+/** An unquoted decimal comma would otherwise pass for a whole number and a further column. */
+function checkRowWidths({ header, body }: Block, { file, delimiter }: Sheet): void {
+  if (delimiter !== ',' || header.length === 0) return;
+  const width = Math.max(...header.map(({ cells }) => cells.length));
+  const wide = body.find(({ cells }) => cells.length > width && cells.slice(width).some(isFigure));
+  if (wide)
+    refuse(
+      say((w) => w.extraCells),
+      { file, row: wide.row },
+    );
+}
+
 function layOut(sheet: Sheet, options: ReadOptions): SheetLayout {
   const lines = linesOf(sheet);
   const metadata = METADATA_HEADING.test(keywordOf(sheet.name))
@@ -74,6 +86,7 @@ function layOut(sheet: Sheet, options: ReadOptions): SheetLayout {
   spellNumberedParts(candidates.map(({ cells }) => cells));
   const pointed = options.headerRows?.find((rows) => rows.sheet === sheet.name);
   const found = findBlocks(candidates, pointed).flatMap((block) => {
+    checkRowWidths(block, sheet);
     const table = readTable(block, sheet);
     const isDated = table?.rows.some((row) =>
       table.columns.some((column) => table.periodAt(row.heading, column.heading)),

@@ -105,6 +105,17 @@ describe('SDMX-CSV', () => {
     });
   });
 
+  test('saved as a workbook', () => {
+    const rows = [
+      ['GEO', 'TIME_PERIOD', 'OBS_VALUE', 'CONF_STATUS'],
+      ['PT', 2022, 1.125],
+      ['PT', 2023, 2, 'C'],
+    ];
+    expect(outlineSeries(workbookFile({ S: rows }))).toEqual([
+      'PT: 2022=1.125, 2023=null confidential',
+    ]);
+  });
+
   test('two figures for one period leave the series out', () => {
     expect(() => outline('GEO,TIME_PERIOD,OBS_VALUE', 'PT,2023,1', 'PT,2023,2')).toThrow(
       /different figures for 2023/,
@@ -151,6 +162,7 @@ describe('refusals', () => {
     [/row 2.*cut off/, textFile('geo\\time\t2022\t2023\nPT\t12')],
     [/row 2.*cut off/, textFile('GEO,TIME_PERIOD,OBS_VALUE,OBS_FLAG\nPT,2023,12')],
     [/row 3.*cut off/, textFile('Ano;Voos;Navios\n2022;125;7\n2023;12')],
+    [/row 3.*more cells/, linesFile('Ano,Taxa', '2022,6', '2023,6,5')],
     [/neither/, jsonFile({ hello: 1 })],
     [/"value"/, jsonFile(cube({ time: ['2022', '2023'] }, { value: [1] }))],
     [
@@ -169,7 +181,10 @@ describe('refusals', () => {
     expect(() => readStatisticalFile(file)).toThrow(cause);
   });
 
-  test('too many bytes or cells', () => {
+  test('too many bytes, cells or rows', () => {
+    expect(() => readStatisticalFile(textFile('1\n'.repeat(LIMITS.rows + 1)))).toThrow(
+      /million rows/,
+    );
     expect(() =>
       readStatisticalFile({ name: 'a', bytes: Buffer.alloc(LIMITS.fileBytes + 1) }),
     ).toThrow(/50 MB/);

@@ -4,7 +4,7 @@ import { csvSheet } from './grid/csv';
 import { workbookSheets } from './grid/workbook';
 import { readCalendar } from './ics';
 import { ineReplies, readIneJson } from './ine-json';
-import { openFile, type InputFile } from './input-file';
+import { openFile, type InputFile, type Workbook } from './input-file';
 import { isRecord } from './json-shape';
 import { jsonStatDatasets, readJsonStat } from './json-stat';
 import type { Reading, ReadOptions } from './reading';
@@ -56,8 +56,15 @@ function readText(file: string, text: string, options: ReadOptions): Reading {
   const eurostat = readEurostatTsv(file, text, options);
   if (eurostat) return eurostat;
   const sheet = csvSheet(file, text);
-  const sdmx = /OBS_VALUE/i.test(text) ? readSdmxCsv(sheet, options) : null;
+  const sdmx = /OBS.VALUE/i.test(text) ? readSdmxCsv(sheet, options) : null;
   return sdmx ?? readSpreadsheet(file, [sheet], options);
+}
+
+function readWorkbook(file: string, workbook: Workbook, options: ReadOptions): Reading {
+  const sheets = workbookSheets(file, workbook);
+  // An SDMX-CSV file that was opened in Excel and saved from there.
+  const sdmx = sheets.length === 1 && sheets[0] ? readSdmxCsv(sheets[0], options) : null;
+  return sdmx ?? readSpreadsheet(file, sheets, options);
 }
 
 /**
@@ -69,7 +76,7 @@ export function readStatisticalFile(file: InputFile, options: ReadOptions = {}):
   const reading =
     typeof opened === 'string'
       ? readText(file.name, opened, options)
-      : readSpreadsheet(file.name, workbookSheets(file.name, opened), options);
+      : readWorkbook(file.name, opened, options);
   if ('series' in reading && reading.series.length + reading.unclearSheets.length === 0) {
     throw new InputError([
       ...reading.notices,

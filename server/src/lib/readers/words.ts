@@ -47,7 +47,7 @@ export const say = speaker(
       cannotOpen: 'There is no file that can be read at this path.',
       tooLarge: `The file is larger than the limit of ${FILE_MB} MB. Split it.`,
       tooLargeUnpacked: `Unpacked, the workbook is larger than the limit of ${UNPACKED_MB} MB. Split it, or save it as CSV.`,
-      tooManyCells: `The file has more cells than the limit of ${LIMITS.cells / 1e6} million. Split it.`,
+      tooManyCells: `The file has more cells than the limit of ${LIMITS.cells / 1e6} million, or over ${LIMITS.rows / 1e6} million rows. Split it.`,
       tooManyObservations: `The file has more data cells than the limit of ${LIMITS.observations / 1e6} million. Select fewer series or periods.`,
       tooHeavy:
         'Reading the file took more time or memory than is allowed. Split it, or save it as CSV.',
@@ -98,7 +98,7 @@ export const say = speaker(
       cannotOpen: 'Não há neste caminho um ficheiro que se possa ler.',
       tooLarge: `O ficheiro excede o limite de ${FILE_MB} MB. Divida-o.`,
       tooLargeUnpacked: `Descompactado, o livro excede o limite de ${UNPACKED_MB} MB. Divida-o ou guarde-o como CSV.`,
-      tooManyCells: `O ficheiro excede o limite de ${LIMITS.cells / 1e6} milhões de células. Divida-o.`,
+      tooManyCells: `O ficheiro excede o limite de ${LIMITS.cells / 1e6} milhões de células ou o de ${LIMITS.rows / 1e6} milhões de linhas. Divida-o.`,
       tooManyObservations: `O ficheiro excede o limite de ${LIMITS.observations / 1e6} milhões de células de dados. Selecione menos séries ou períodos.`,
       tooHeavy:
         'A leitura do ficheiro excedeu o tempo ou a memória permitidos. Divida-o ou guarde-o como CSV.',

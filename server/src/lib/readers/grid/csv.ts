@@ -25,17 +25,25 @@ function findDelimiter(text: string): string {
   return DELIMITERS[scores.indexOf(Math.max(...scores))] ?? ',';
 }
 
+function countUpTo(most: number, text: string, character: string): number {
+  let count = 0;
+  for (
+    let at = text.indexOf(character);
+    at >= 0 && count <= most;
+    at = text.indexOf(character, at + 1)
+  )
+    count++;
+  return count;
+}
+
+/** Counting is much faster than parsing, so a file that is too large is refused at once. */
 function checkCellCount(file: string, text: string, delimiter: string): void {
-  if (text.length <= LIMITS.cells) return;
-  let cells = 0;
-  for (const end of [delimiter, '\n']) {
-    for (let at = text.indexOf(end); at >= 0; at = text.indexOf(end, at + 1)) {
-      if (++cells > LIMITS.cells)
-        refuse(
-          say((w) => w.tooManyCells),
-          { file },
-        );
-    }
+  const rows = countUpTo(LIMITS.rows, text, '\n');
+  if (rows > LIMITS.rows || rows + countUpTo(LIMITS.cells, text, delimiter) > LIMITS.cells) {
+    refuse(
+      say((w) => w.tooManyCells),
+      { file },
+    );
   }
 }
 

@@ -1,6 +1,6 @@
 import { SSF } from '@e965/xlsx';
 import { remember } from '../remember';
-import type { Cell } from './sheet';
+import { cellText, type Cell } from './sheet';
 
 const LITERALS = /"[^"]*"|\\./g;
 /** Colours, conditions, currencies and padding. */
@@ -58,4 +58,10 @@ export function formattedCell(stored: number, format: string, date1904: boolean)
     return { value, sign: value < 0 ? sign.replace(/^-|-$/, '').trim() : sign };
   // The format hides the number, which is a placeholder or is not meant to be seen.
   return sign || format;
+}
+
+/** A date that lost its format: days since 1900, in a range that no mistyped year falls in. */
+export function restoreDate(text: string): string {
+  if (!/^(?:2[2-9]|[3-6]\d)\d{3}(?:[.,]\d+)?$/.test(text)) return text;
+  return cellText(dateCell(Number(text.replace(',', '.')), 'ymd', false));
 }

@@ -19,8 +19,11 @@ export function joinFlags(first: string, second: string): string {
 /** Parts `12,5 p` into its number and its sign. Text with no number is all sign. */
 export function splitFigure(cell: Cell = ''): Figure {
   if (typeof cell === 'object') return { number: cell.value, flag: cell.sign };
-  if (typeof cell === 'number' || cell === '' || parseNumber(cell))
+  if (typeof cell === 'number' || /^-?\d{1,15}(?:\.\d{1,15})?$/.test(cell))
     return { number: cell, flag: '' };
+  // A dash straight after the digits may be a minus, so `12-` is never read as 12.
+  if (!/\d/.test(cell) || /\d[-−]$/.test(cell)) return { number: '', flag: cell };
+  if (parseNumber(cell)) return { number: cell, flag: '' };
   const [, before = '', number = '', after = ''] =
     (cell.length < 60 && SIGNED_NUMBER.exec(cell)) || [];
   if (/\p{L}{5}/u.test(after.replace(/\(.*\)/, '')) || !parseNumber(number))

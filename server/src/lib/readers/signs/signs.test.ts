@@ -25,6 +25,7 @@ test.each([
   [undefined, '...', 'null unknown'],
   [undefined, '5 e', '5 unknown'],
   [undefined, '0 ¤', 'null unknown'],
+  [undefined, '12-', 'null unknown'],
   [undefined, '25¹', '25 unknown'],
 ])('from %s, "%s" is %s', (source, cell, expected) => {
   expect(lastOf(file(cell), { source })).toBe(expected);
@@ -82,4 +83,15 @@ test('signs in number formats', () => {
   expect(outlineSeries(workbookFile({ Q: rows }), { source: 'pordata' })).toEqual([
     'Q/Dias: 2020=null, 2021=0, 2022=-5 provisional, 2023=7 break, 2024=null confidential',
   ]);
+});
+
+test.each([
+  [['Ano;Voos;Qualidade', '2022;1;', '2023;5;c'], 'null confidential'],
+  [
+    ['Ano;Voos;Comentário', '2022;1;Inclui escalas', '2023;5;Dado confidencial'],
+    'null confidential',
+  ],
+  [['Ano;Voos;Flag;Confidencial', '2022;1;p;', '2023;5;;sim'], '5 unknown'],
+])('no column of signs is passed over: %j', (lines, expected) => {
+  expect(lastOf(linesFile(...lines), { source: 'eurostat' })).toBe(expected);
 });

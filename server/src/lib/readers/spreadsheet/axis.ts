@@ -14,7 +14,11 @@ const WHOLE_YEAR = /^(?:total|anual|annual|ano|year)$/i;
 
 /** Footnote marks and signs come and go between editions, so they are no part of a label. */
 export const splitLabel = remember((text) => ({
-  label: text.replace(MARK, '').replace(/\s+/g, ' ').trim(),
+  label: text
+    .replace(MARK, '')
+    .replace(/^[-–]$/, '')
+    .replace(/\s+/g, ' ')
+    .trim(),
   marks: Array.from(text.matchAll(MARK), ([, mark = '']) => mark),
 }));
 

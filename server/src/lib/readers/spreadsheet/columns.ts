@@ -1,7 +1,7 @@
-import { cellText, isFilled, keywordOf } from '../grid/sheet';
+import { cellText, isFilled, keywordOf, type Cell } from '../grid/sheet';
 import { meaningsInWords } from '../signs/legend';
 import { firstValueColumn, type Block } from './blocks';
-import { distinctTexts, isDatum, isFigure } from './cells';
+import { distinctTexts, isDatum, isFigure, timeIn } from './cells';
 
 export interface ValueColumn {
   position: number;
@@ -18,42 +18,45 @@ export interface Columns {
 type Role = 'stub' | 'value' | 'sign' | 'signs' | 'text' | 'empty' | 'unused';
 
 const SIGN_HEADING =
-  /^(?:\d+ )?(?:simbolos?|sina(?:l|is)(?: convenciona\w+)?|signs?|symbols?|(?:obs )?(?:flags?|status)(?: and footnotes)?|estado|notas?|notes?|obs|observacoes)$/;
+  /^(?:\d+ )?(?:simbolos?|sina(?:l|is)(?: convenciona\w+)?|signs?|symbols?|(?:obs )?(?:flags?|status)(?: and footnotes)?|estado|notas?|notes?|obs|observacoes)$|^conf(?:iden| status)/;
 const CODE_HEADING =
   /\b(?:cod|code|codigo|geocod|id|dico|dicofre|dtmn)\b|^(?:nuts|cae|nace|idade|age|decimals)$/;
 const LONGEST_SIGN = 5;
+
+/** Under any heading: words for statuses, or short marks on only some of the rows. */
+function looksLikeSigns(cells: Cell[], rowCount: number): boolean {
+  const texts = distinctTexts(cells);
+  const meanings = texts.map(meaningsInWords);
+  if (meanings.flat().includes('confidential') || meanings.every(({ length }) => length > 0))
+    return true;
+  return cells.length < rowCount && texts.every(({ length }) => length <= 3);
+}
+
+/** Short texts may be signs that we do not know, so they do not count against the figures. */
+function isMostlyData(cells: Cell[]): boolean {
+  const texts = cells.filter((cell) => !isDatum(cell));
+  const data = cells.length - texts.length;
+  return data > 0 && data >= texts.filter((cell) => cellText(cell).length > 3).length;
+}
 
 function roleOf(block: Block, position: number, left: Role | undefined): Role {
   const isAcross = block.timeRows.length > 0;
   const headings = block.header.map(({ cells }) => cells[position]).filter(isFilled);
   const heading = keywordOf(headings.at(-1));
+  const isHeadedSign = SIGN_HEADING.test(heading);
   const cells = block.body.map((line) => line.cells[position]).filter(isFilled);
-  if (cells.length === 0)
-    return headings.length > 0 && !SIGN_HEADING.test(heading) ? 'empty' : 'unused';
+  if (cells.length === 0) return headings.length > 0 && !isHeadedSign ? 'empty' : 'unused';
   if (!cells.some(isFigure)) {
-    if (SIGN_HEADING.test(heading)) return 'signs';
-    const isBesideValues = left === 'value' || left === 'empty';
-    if (
-      isBesideValues &&
-      headings.length === 0 &&
-      cells.every((cell) => cellText(cell).length <= LONGEST_SIGN)
-    )
-      return 'sign';
-    if (
-      isBesideValues &&
-      !isAcross &&
-      distinctTexts(cells).every((text) => meaningsInWords(text).length > 0)
-    )
-      return 'signs';
+    if (isHeadedSign) return 'signs';
+    if (left === 'value' || left === 'empty') {
+      const areShort = cells.every((cell) => cellText(cell).length <= LONGEST_SIGN);
+      if (headings.length === 0 && areShort) return 'sign';
+      if (!isAcross && left === 'value' && looksLikeSigns(cells, block.body.length)) return 'signs';
+    }
   }
-  if (isAcross) return cells.some(isDatum) || headings.length > 0 ? 'value' : 'text';
-  const isCode =
-    CODE_HEADING.test(heading) ||
-    (headings.length === 0 && block.header.length > 0 && left === 'text');
-  return !isCode &&
-    cells.filter(isDatum).length * 2 >=
-      cells.filter((cell) => isDatum(cell) || cellText(cell).length > 3).length &&
-    cells.some(isDatum)
+  if (isAcross) return cells.some(isDatum) || headings.some(timeIn) ? 'value' : 'text';
+  const sharesLabelHeading = headings.length === 0 && block.header.length > 0 && left === 'text';
+  return !sharesLabelHeading && !CODE_HEADING.test(heading) && isMostlyData(cells)
     ? 'value'
     : 'text';
 }
@@ -95,10 +98,18 @@ export function findColumns(block: Block): Columns {
   const named = roles.flatMap((role, position) => (role === 'signs' ? [position] : []));
   const signsLead = (named[0] ?? Infinity) < (values[0]?.position ?? 0);
   for (const { position, signs } of values) {
-    const own = signsLead
+    const nearest = signsLead
       ? named.findLast((sign) => sign < position)
       : named.find((sign) => sign > position);
-    if (own !== undefined) signs.push(own);
+    if (nearest === undefined) continue;
+    // Columns of signs with no values between them all apply.
+    const valuesBefore = (sign: number): number =>
+      values.filter((value) => value.position < sign).length;
+    signs.push(
+      ...named.filter(
+        (sign) => values.length === 1 || valuesBefore(sign) === valuesBefore(nearest),
+      ),
+    );
   }
 
   // Text after the values is a remark or a translation, unless rows differ in nothing else.
@@ -110,6 +121,9 @@ export function findColumns(block: Block): Columns {
       .size < data.body.length;
   return {
     values,
-    stubs: !isAcross && trailing.length > 0 && rowsRepeat() ? [...stubs, ...trailing] : stubs,
+    stubs:
+      (!isAcross || stubs.length === 0) && trailing.length > 0 && rowsRepeat()
+        ? [...stubs, ...trailing]
+        : stubs,
   };
 }

@@ -60,7 +60,10 @@ export function spellNumberedParts(rows: Cell[][]): void {
       const kind =
         isFilled(cell) && NUMBERED_PARTS.find(({ heading }) => heading.test(keywordOf(cell)));
       if (!kind) return;
-      const below = rows.slice(row + 1).map((line) => ({ line, at: column }));
+      const below = rows
+        .slice(row + 1)
+        .filter((line) => /^[\d .,]+$/.test(cellText(line[column])))
+        .map((line) => ({ line, at: column }));
       const beside = cells.map((_, at) => ({ line: cells, at })).slice(column + 1);
       for (const places of [below, beside]) {
         const parts = places

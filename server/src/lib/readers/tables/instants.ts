@@ -1,5 +1,6 @@
 import { foldText } from '@miradouro/domain/text';
 import type { Origin } from '../../problems';
+import { restoreDate } from '../grid/number-format';
 import { daysInMonth, fullYear, MONTHS } from '../periods';
 import type { ProblemList } from '../problem-list';
 import { sayOfTable } from './words';
@@ -50,7 +51,7 @@ export class FileInstants {
   read(text: string, origin: Origin, assign: Assign, defaultTime?: string): void {
     if (text === '') return;
     const [, first = '', second = '', third = '', clock = defaultTime] =
-      DATE_AND_REST.exec(foldText(text).replaceAll(' de ', ' ')) ?? [];
+      DATE_AND_REST.exec(foldText(restoreDate(text)).replaceAll(' de ', ' ')) ?? [];
     const yearFirst = /^\d{4}$/.test(first);
     const dayFirst = yearFirst ? isoDay(first, second, third) : isoDay(third, second, first);
     const monthFirst = yearFirst ? dayFirst : isoDay(third, first, second);

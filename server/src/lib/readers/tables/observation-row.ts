@@ -1,5 +1,5 @@
 import type { ObservationInput } from '../../publishing/content';
-import { formattedCell } from '../grid/number-format';
+import { restoreDate } from '../grid/number-format';
 import { cellText } from '../grid/sheet';
 import { parsePeriod } from '../periods';
 import { remember } from '../remember';
@@ -8,14 +8,7 @@ import type { FileImport, Row } from './row';
 import { BREAK_WORDS, STATUS_WORDS } from './vocabulary';
 import { sayOfTable } from './words';
 
-/** A date that lost its format: days since 1900, in a range that no mistyped year falls in. */
-const DATE_SERIAL = /^(?:2[2-9]|[3-6]\d)\d{3}$/;
-
-export const periodOfCell = remember((text) =>
-  parsePeriod(
-    DATE_SERIAL.test(text) ? cellText(formattedCell(Number(text), 'yyyy-mm-dd', false)) : text,
-  ),
-);
+export const periodOfCell = remember((text) => parsePeriod(restoreDate(text)));
 
 /** Passing over a column must not publish a figure that it marks as confidential or provisional. */
 function hasStrayStatus({ header, cells }: Row): boolean {
