@@ -56,7 +56,8 @@ async function draftForRelease(
   if (rows[0]) return rows[0].id;
   const id = await insertDraft(db, submission, actor);
   await db.query(
-    `update drafts set state = 'scheduled', automatic = true, release_id = $2 where id = $1`,
+    `update drafts set state = 'scheduled', automatic = true, release_id = $2,
+       title = (select title_pt from releases where id = $2) where id = $1`,
     [id, releaseId],
   );
   return id;
