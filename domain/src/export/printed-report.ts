@@ -16,8 +16,8 @@ import { exportWords } from './words';
 /** A4, in points. */
 export const PAPER = { width: 595, height: 842, margin: 45 };
 
-const ROWS_UNDER_CHART = 14;
-const ROWS_PER_PAGE = 38;
+const ROWS_UNDER_CHART = 20;
+const ROWS_PER_PAGE = 40;
 
 const STYLE = markup`<style>
   @page { size: A4; margin: ${PAPER.margin}pt;
@@ -26,7 +26,7 @@ const STYLE = markup`<style>
   header, dl { margin-bottom: 1.4em }
   section { break-inside: avoid; padding-top: 1em }
   section + section { break-before: page }
-  th, td { padding: 2px 6px }
+  th, td { padding: 1.5px 6px }
   thead th { border-bottom-color: var(--muted) }
 </style>`;
 
@@ -57,7 +57,7 @@ export function printedReport(report: Report): string {
         <p>${viewLine(presentation)} · ${exportWords[language].accessed}: ${formatDate(today, language)}</p>
       </header>
       ${factsSection(report)}
-      ${chartSection(presentation, { width: 672, height: 250, fontSize: 11 })}
+      ${chartSection(presentation, { width: 672, height: 230, fontSize: 11 })}
       ${pages}`,
   });
 }

@@ -2,7 +2,7 @@ import { palettes, type Palette } from '../design/tokens';
 import type { Language } from '../language';
 import { markup, type Markup } from '../markup';
 
-export const LANGUAGE_TAGS = { pt: 'pt-PT', en: 'en-GB' } as const;
+const LANGUAGE_TAGS = { pt: 'pt-PT', en: 'en-GB' } as const;
 
 export function colourVariables({ series, ...named }: Palette): Markup {
   return markup`:root {
@@ -14,7 +14,7 @@ export function colourVariables({ series, ...named }: Palette): Markup {
 const STYLE = markup`
   ${colourVariables(palettes.light)}
   * { box-sizing: border-box; margin: 0 }
-  body { font: 1rem/1.45 Inter, system-ui, sans-serif; color: var(--text); overflow-wrap: break-word }
+  body { font: 1rem/1.45 Inter, Helvetica, Arial, sans-serif; color: var(--text); overflow-wrap: break-word }
   h1 { font: 600 1.75rem/1.2 "Source Serif 4", Georgia, serif; margin: .2em 0 .3em }
   h2 { font-size: 1rem; font-weight: 600 }
   b, th { font-weight: 600 }
