@@ -111,7 +111,6 @@ export async function openData(dependencies: Dependencies): Promise<Data> {
     stored: (spec) => values.open(spec),
     sync: createSync(parts, dependencies),
     clearOfflineData: async () => {
-      disk.health.setState({ failing: false });
       await saved.remove([...saved.store.getState().keys()]);
       await published.erase();
     },

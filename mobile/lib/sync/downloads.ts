@@ -4,7 +4,7 @@ import type { Clock } from '../clock';
 import type { CatalogStore } from './catalog-store';
 import type { Connection } from './connection';
 import type { FetchSeries } from './fetch-series';
-import { syncStateOf, type SavedIndicator, type SavedStore, type SyncState } from './saved-store';
+import { syncStateOf, type Addition, type SavedStore, type SyncState } from './saved-store';
 
 const PARALLEL_DOWNLOADS = 8;
 const REDRAW_INTERVAL = 250;
@@ -20,7 +20,7 @@ export interface Downloads {
   progress: StoreApi<Progress | null>;
   save: (ids: string[]) => Promise<boolean>;
   /** Saves figures that are already at hand, which needs no network while they are current. */
-  keep: (entry: Pick<SavedIndicator, 'id' | 'copy'> & { savedAt?: string }) => Promise<boolean>;
+  keep: (additions: Addition[]) => Promise<boolean>;
   /** Fetches those that are pending, stale or failed. */
   update: (ids: string[]) => Promise<boolean>;
   /** Also asks the server about those that seem current. */
@@ -100,24 +100,11 @@ export function createDownloads(parts: Parts): Downloads {
     return revalidate(ids.filter((id) => isOutdated(id) || mustBeErased(id)));
   }
 
-  // Saved figures cannot be opened without the catalog, which may have been cleared from the disk.
-  async function add(ids: string[], savedAt?: string): Promise<void> {
-    await Promise.all([published.persist(), saved.add(ids, savedAt)]);
+  async function keep(additions: Addition[]): Promise<boolean> {
+    // Figures cannot be opened without the catalog, which may have been cleared from the disk.
+    await Promise.all([published.persist(), saved.add(additions)]);
+    return update(additions.map(({ id }) => id));
   }
 
-  return {
-    progress,
-    update,
-    revalidate,
-    save: async (ids) => {
-      await add(ids);
-      return update(ids);
-    },
-    keep: async ({ id, copy, savedAt }) => {
-      await add([id], savedAt);
-      if (copy) await saved.setCopy(id, copy);
-      saved.announce();
-      return update([id]);
-    },
-  };
+  return { progress, update, revalidate, keep, save: (ids) => keep(ids.map((id) => ({ id }))) };
 }

@@ -34,11 +34,19 @@ export function syncStateOf(
   return indicator && isBehind(copy.series, indicator) ? 'stale' : 'synced';
 }
 
+/** Whether its figures would open after a restart with no network. */
+export function isOnDisk({ copy, failure }: SavedIndicator): boolean {
+  return copy !== null && failure !== 'storage';
+}
+
+/** An indicator to save, with the figures and the date that may already be at hand. */
+export type Addition = Pick<SavedIndicator, 'id'> & Partial<SavedIndicator>;
+
 export interface SavedStore {
   store: StoreApi<ReadonlyMap<string, SavedIndicator>>;
   get: (id: string) => SavedIndicator | undefined;
-  /** Records the wish to keep these indicators. They are pending until each has its copy. */
-  add: (ids: string[], savedAt?: string) => Promise<void>;
+  /** Each is pending until it has a copy on the disk. */
+  add: (additions: Addition[]) => Promise<void>;
   remove: (ids: string[]) => Promise<void>;
   setCopy: (id: string, copy: SeriesCopy | null) => Promise<void>;
   setFailure: (id: string, failure: SavedIndicator['failure']) => void;
@@ -69,6 +77,15 @@ export async function openSavedStore(disk: Disk, clock: Clock): Promise<SavedSto
     if (entry) entries.set(id, { ...entry, ...changes });
   }
 
+  async function setCopy(id: string, copy: SeriesCopy | null): Promise<void> {
+    const held = entries.get(id)?.copy;
+    if (held && copy && isBehind(copy.series, held.series)) return;
+    const written = await write(id, copy);
+    // With no room for the new copy the old one stays, unless it shows what is no longer public.
+    if (!written && held && copy && holdsRemovedValue(held, copy)) await write(id, null);
+    change(id, { copy, failure: written ? undefined : 'storage' });
+  }
+
   (await disk.readAll(SAVED_PREFIX)).forEach(read);
   announce();
 
@@ -76,28 +93,20 @@ export async function openSavedStore(disk: Disk, clock: Clock): Promise<SavedSto
     store,
     announce,
     get: (id) => entries.get(id),
-    add: async (ids, savedAt = clock.now().toISOString()) => {
-      const added = ids.filter((id) => !entries.has(id));
-      for (const id of added) entries.set(id, { id, savedAt, copy: null });
-      announce();
-      await Promise.all(
-        added.map(async (id) => (await write(id, null)) || change(id, { failure: 'storage' })),
-      );
+    add: async (additions) => {
+      const now = clock.now().toISOString();
+      const added = additions.filter(({ id }) => !entries.has(id));
+      for (const { id, savedAt = now } of added) entries.set(id, { id, savedAt, copy: null });
+      await Promise.all(added.map(({ id, copy = null }) => setCopy(id, copy)));
       announce();
     },
     remove: async (ids) => {
       for (const id of ids) entries.delete(id);
       announce();
+      disk.health.setState({ failing: false });
       await disk.remove(ids.map((id) => SAVED_PREFIX + id));
     },
-    setCopy: async (id, copy) => {
-      const held = entries.get(id)?.copy;
-      if (held && copy && isBehind(copy.series, held.series)) return;
-      const written = await write(id, copy);
-      // With no room for the new copy the old one stays, unless it shows what is no longer public.
-      if (!written && held && copy && holdsRemovedValue(held, copy)) await write(id, null);
-      change(id, { copy, failure: written ? undefined : 'storage' });
-    },
+    setCopy,
     setFailure: (id, failure) => change(id, { failure }),
     adopt: (id, text) => {
       if (text === null) entries.delete(id);
