@@ -26,9 +26,8 @@ function nameAt(cells: Cell[], component: Component | undefined): string {
 }
 
 function figureIn(cells: Cell[], header: SdmxHeader): Figure {
-  const { number, flag } = splitFigure(
-    textAt(cells, header.value).replace(/^(?:NaN|#N\/A|:)$/i, ''),
-  );
+  const cell = cells[header.value.position];
+  const { number, flag } = splitFigure(/^(?:NaN|#N\/A|:)$/i.test(cellText(cell)) ? '' : cell);
   const restriction = codeIn(textAt(cells, header.confidentiality));
   if (RESTRICTIONS.has(`|${restriction}`)) return { number: '', flag: `|${restriction}` };
   const signs = header.statuses.map((status) => codeIn(textAt(cells, status)));
@@ -102,5 +101,5 @@ export function readSdmxCsv(sheet: Sheet, options: ReadOptions): SeriesReading |
       );
     } else collector.add(series, period, figureIn(cells, header), origin);
   });
-  return header ? collector.finish(true) : null;
+  return header ? collector.finish(sheet.delimiter === ',') : null;
 }

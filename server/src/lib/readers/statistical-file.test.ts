@@ -105,6 +105,10 @@ describe('SDMX-CSV', () => {
     });
   });
 
+  test('a localised file does not show that 1.700 has a decimal point', () => {
+    expect(() => outline('GEO;TIME_PERIOD;OBS_VALUE', 'PT;2023;1.700')).toThrow(/ambiguous/);
+  });
+
   test('saved as a workbook', () => {
     const rows = [
       ['GEO', 'TIME_PERIOD', 'OBS_VALUE', 'CONF_STATUS'],

@@ -22,7 +22,7 @@ export function splitFigure(cell: Cell = ''): Figure {
   if (typeof cell === 'number' || /^-?\d{1,15}(?:\.\d{1,15})?$/.test(cell))
     return { number: cell, flag: '' };
   // A dash straight after the digits may be a minus, so `12-` is never read as 12.
-  if (!/\d/.test(cell) || /\d[-−]$/.test(cell)) return { number: '', flag: cell };
+  if (!/\p{Nd}/u.test(cell) || /\d[-−]$/.test(cell)) return { number: '', flag: cell };
   if (parseNumber(cell)) return { number: cell, flag: '' };
   const [, before = '', number = '', after = ''] =
     (cell.length < 60 && SIGNED_NUMBER.exec(cell)) || [];

@@ -26,6 +26,7 @@ test.each([
   [undefined, '5 e', '5 unknown'],
   [undefined, '0 ¤', 'null unknown'],
   [undefined, '12-', 'null unknown'],
+  [undefined, '１２', '12'],
   [undefined, '25¹', '25 unknown'],
 ])('from %s, "%s" is %s', (source, cell, expected) => {
   expect(lastOf(file(cell), { source })).toBe(expected);
