@@ -8,6 +8,7 @@ import {
   type ScrollViewProps,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { OfflineBanner } from '../features/offline/offline-banner';
 import { useColumnWidth } from '../lib/theme/column';
 import { usePalette } from '../lib/theme/palette';
 import { tick } from '../platform/haptics';
@@ -43,6 +44,7 @@ export function ScreenFrame({ children, ...header }: ScreenProps): ReactNode {
 export function ScreenTop(header: HeaderProps): ReactNode {
   return (
     <>
+      <OfflineBanner />
       <ScreenTitle {...header} />
     </>
   );

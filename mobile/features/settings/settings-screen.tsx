@@ -5,6 +5,8 @@ import { Screen } from '../../components/screen';
 import { Section } from '../../components/section';
 import { useWords } from '../../lib/i18n/language';
 import { useSettings } from '../../lib/settings/use-settings';
+import { HelpSection } from '../about/help-section';
+import { OfflineSection } from '../offline/offline-section';
 import { words } from './words';
 
 export function SettingsScreen(): ReactNode {
@@ -28,6 +30,8 @@ export function SettingsScreen(): ReactNode {
           />
         </Card>
       </Section>
+      <OfflineSection />
+      <HelpSection />
     </Screen>
   );
 }

@@ -3,6 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Card } from '../../components/card';
 import { AwaitingCatalog } from '../../components/catalog-gate';
+import { ChipRow } from '../../components/chip';
 import { dotted } from '../../components/dotted';
 import { IndicatorRow } from '../../components/indicator-row';
 import { MarkerLegend } from '../../components/marker-legend';
@@ -15,6 +16,7 @@ import { useCatalog } from '../../lib/sync/hooks';
 import { usePalette } from '../../lib/theme/palette';
 import { themeLook } from '../../lib/theme/theme-look';
 import { NotFoundScreen } from '../navigation/not-found-screen';
+import { SaveThemeButton } from '../saved/save-theme-button';
 import { NothingPublished } from './nothing-published';
 import { PublicationRow } from './publication-row';
 import { words } from './words';
@@ -60,6 +62,9 @@ export function ThemeScreen(): ReactNode {
         <NothingPublished />
       ) : (
         <>
+          <ChipRow>
+            <SaveThemeButton themeId={theme.id} />
+          </ChipRow>
           <Section title={say.subthemes}>
             <Card flush>
               {catalog.subthemes.filter(inTheme).map((subtheme) => (
