@@ -60,7 +60,7 @@ describe('the web build', () => {
     expect((await get('/sw.js')).headers['cache-control']).toBe('no-cache');
   });
 
-  test.each(['/_expo/static/gone', '/assets/gone.png', '/gone.js', '/../package.json'])(
+  test.each(['/_expo/static/gone', '/assets/gone.png', '/gone.js'])(
     '%s is a 404, not the app',
     async (path) => expect((await get(path)).status).toBe(404),
   );
@@ -89,6 +89,7 @@ describe('the API', () => {
     ['GET', '/api/drafts', 404],
     ['DELETE', '/api/catalog', 405],
     ['TRACE', '/api/changes', 405],
+    ['GET', '/api/devices/%2e./alerts', 400],
     ['GET', '/api/indicators/%E0/observations', 400],
   ])('%s %s is a %i with problem details', async (method, path, status) => {
     const { headers, body } = await get(path, { method });

@@ -16,11 +16,13 @@ interface Destinations {
 
 const API = /^\/api(\/|$)/;
 const RENDERED_BY_NEXT = /^\/((admin|i|_next)(\/|$)|__nextjs|sitemap\.xml$|robots\.txt$)/;
+// Next.js would resolve these, to another address than the one that is routed here.
+const ROUNDABOUT = /\\|\/(\.|%2e){1,2}(\/|$)/i;
 const KNOWN_METHODS = ['GET', 'HEAD', 'POST', 'PUT', 'PATCH', 'DELETE', 'OPTIONS'];
 
-function checkEncoding(path: string): void {
-  // Next.js would read it as a slash, and so as another address than the one routed here.
-  if (path.includes('\\')) throw new HttpProblem(400, 'The address has a backslash.');
+function checkPath(path: string): void {
+  if (ROUNDABOUT.test(path))
+    throw new HttpProblem(400, 'The address has a backslash or a dot segment.');
   try {
     decodeURIComponent(path);
   } catch {
@@ -45,7 +47,7 @@ export function router(
     const { method = '', url = '' } = request;
     const [path = ''] = url.split(/[?#]/, 1);
     filterForwarding(request);
-    checkEncoding(path);
+    checkPath(path);
     if (API.test(path)) {
       protectData(response);
       const call = admitApiCall(method, path, response);
