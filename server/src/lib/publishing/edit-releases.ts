@@ -7,6 +7,7 @@ import { applyItems, editStructure, existing, saveItem, type SaveOptions } from 
 import { embargoesOnReleases } from './embargo-guard';
 import { checkFields, wholeNumber } from './field-rules';
 import { toInstant, wallTime } from './instant';
+import { shiftTitle } from './shift-title';
 import type { ReleaseRecord } from './structure';
 import { TIME_HAS_PASSED } from './words';
 
@@ -34,8 +35,8 @@ function repeatOf(release: ReleaseRecord, months: number, timeZone: string): Rel
   const stem = id.replace(/-\d{4}-\d\d(-\d\d)?$/, '').slice(0, 72);
   return {
     id: `${stem}-${wallTime(sameDay, timeZone).slice(0, 7)}`,
-    titlePt,
-    titleEn,
+    titlePt: shiftTitle(titlePt, months, 'pt'),
+    titleEn: shiftTitle(titleEn, months, 'en'),
     themeId,
     indicatorIds,
     scheduledAt: time.toISOString(),
