@@ -34,3 +34,13 @@ export function announcement(page: Page, text: string) {
     .getByText(text)
     .first();
 }
+
+/** Asks for an indicator as the app does. `progress` reads what the requester would see of it. */
+export async function sendRequest(page: Page, fields: object) {
+  const headers = { 'X-Device-Id': crypto.randomUUID() };
+  const data = { localId: crypto.randomUUID(), ...fields };
+  const { reference } = await (await page.request.post('/api/requests', { headers, data })).json();
+  const progress = async () =>
+    (await (await page.request.get('/api/requests', { headers })).json()).requests[0];
+  return { reference, progress };
+}

@@ -50,8 +50,3 @@ create table staff_verifications (
   updated_at timestamptz not null default now()
 );
 create index on staff_verifications (identifier);
-
--- Lower case and without accents, for the desk's search boxes.
-create function fold_text(words text) returns text language sql immutable parallel safe as $$
-  select lower(regexp_replace(normalize(words, nfd), '[\u0300-\u036f]', '', 'g'))
-$$;

@@ -1,14 +1,12 @@
 import { input, password as askHidden } from '@inquirer/prompts';
 import { Command, Option } from 'commander';
 import { randomBytes } from 'node:crypto';
-import { userInfo } from 'node:os';
 import { text } from 'node:stream/consumers';
 import type { Actor } from '../lib/db/audit';
-import { migrate } from '../lib/db/migrate';
-import { pool } from '../lib/db/pool';
 import { describeIssue } from '../lib/desk/fields';
 import { addMember, listStaff, resetPassword, setDisabled, setRole } from '../lib/staff/accounts';
 import { newMemberSchema, PASSWORD_LENGTH, ROLES, type Role } from '../lib/staff/member';
+import { withDatabase } from './database';
 
 interface Options {
   name?: string;
@@ -16,8 +14,6 @@ interface Options {
   role: Role;
   passwordStdin?: boolean;
 }
-
-const actor: Actor = { kind: 'command-line', name: userInfo().username };
 
 function checked(field: 'name' | 'email' | 'password', value: string): string {
   const result = newMemberSchema.shape[field].safeParse(value, {
@@ -53,10 +49,7 @@ async function withPassword(
   console.log(`Password: ${generated}`);
 }
 
-const program = new Command('npm run staff --')
-  .description('Manages who may sign in to the publishing desk.')
-  .hook('preAction', migrate)
-  .hook('postAction', () => pool().end());
+const program = new Command('npm run staff --').description('Manages who may sign in to the desk.');
 
 const roleOption = (): Option => new Option('--role <role>', 'what they may do').choices(ROLES);
 const stdinOption = new Option(
@@ -64,57 +57,58 @@ const stdinOption = new Option(
   'read the password from standard input; otherwise it is asked for or, with no terminal, generated',
 );
 
-function personCommand(name: string, description: string): Command {
+function personCommand(
+  name: string,
+  work: (email: string, actor: Actor, options: Options) => Promise<void>,
+): Command {
   return program
     .command(name)
-    .description(description)
-    .option('--email <address>', 'the address they sign in with');
+    .option('--email <address>', 'the address they sign in with')
+    .action((options: Options) =>
+      withDatabase(async (actor) => work(await givenOrAsked('email', options), actor, options)),
+    );
 }
 
-personCommand('add', 'add a person; the first is always a publisher')
+personCommand('add', async (email, actor, options) => {
+  const name = await givenOrAsked('name', options);
+  await withPassword(options, async (password) => {
+    const role = await addMember({ name, email, role: options.role, password }, actor);
+    console.log(`${email} can now sign in at /admin as ${role}.`);
+  });
+})
+  .description('add a person; the first is always a publisher')
   .option('--name <name>', 'the name shown in the audit log')
   .addOption(roleOption().default('editor'))
-  .addOption(stdinOption)
-  .action(async (options: Options) => {
-    const name = await givenOrAsked('name', options);
-    const email = await givenOrAsked('email', options);
-    await withPassword(options, async (password) => {
-      const role = await addMember({ name, email, role: options.role, password }, actor);
-      console.log(`${email} can now sign in at /admin as ${role}.`);
-    });
-  });
+  .addOption(stdinOption);
 
-personCommand('reset', 'set a new password and end their sessions')
-  .addOption(stdinOption)
-  .action(async (options: Options) => {
-    const email = await givenOrAsked('email', options);
-    await withPassword(options, async (password) => {
-      await resetPassword(email, password, actor);
-      console.log(`${email} has a new password.`);
-    });
-  });
+personCommand('reset', (email, actor, options) =>
+  withPassword(options, async (password) => {
+    await resetPassword(email, password, actor);
+    console.log(`${email} has a new password.`);
+  }),
+)
+  .description('set a new password and end their sessions')
+  .addOption(stdinOption);
 
-personCommand('role', 'change their role')
-  .addOption(roleOption().makeOptionMandatory())
-  .action(async (options: Options) =>
-    setRole(await givenOrAsked('email', options), options.role, actor),
-  );
+personCommand('role', (email, actor, { role }) => setRole(email, role, actor))
+  .description('change their role')
+  .addOption(roleOption().makeOptionMandatory());
 
-personCommand('disable', 'end their sessions and refuse their sign-in').action(
-  async (options: Options) => setDisabled(await givenOrAsked('email', options), true, actor),
+personCommand('disable', (email, actor) => setDisabled(email, true, actor)).description(
+  'end their sessions and refuse their sign-in',
 );
 
-personCommand('enable', 'let them sign in again').action(async (options: Options) =>
-  setDisabled(await givenOrAsked('email', options), false, actor),
+personCommand('enable', (email, actor) => setDisabled(email, false, actor)).description(
+  'let them sign in again',
 );
+
+async function printStaff(): Promise<void> {
+  console.table(await listStaff(), ['name', 'email', 'role', 'disabled']);
+}
 
 program
   .command('list')
   .description('show everyone')
-  .action(async () => console.table(await listStaff(), ['name', 'email', 'role', 'disabled']));
+  .action(() => withDatabase(printStaff));
 
-await program
-  .parseAsync()
-  .catch((error: NodeJS.ErrnoException) =>
-    program.error(error.message || `The database did not answer (${error.code}).`),
-  );
+await program.parseAsync().catch((error: Error) => program.error(error.message));

@@ -47,6 +47,18 @@
     @apply min-h-11 w-full min-w-0 rounded-icon-tile border border-muted/70 bg-background px-3 py-2 text-base placeholder:text-muted aria-invalid:border-2 aria-invalid:border-failed in-disabled:border-hairline lg:text-[0.9375rem];
   }
 
+  /* The browser's own arrow touches a rounded edge, so two gradients draw one. */
+  select.control {
+    @apply appearance-none bg-no-repeat pr-9 text-ellipsis forced-colors:appearance-auto;
+    background-image:
+      linear-gradient(45deg, transparent 50%, var(--muted) 50%),
+      linear-gradient(135deg, var(--muted) 50%, transparent 50%);
+    background-position:
+      right 20px center,
+      right 15px center;
+    background-size: 5px 5px;
+  }
+
   /* A label around a radio button or a checkbox. */
   .chip {
     @apply relative inline-flex min-h-11 min-w-11 items-center justify-center gap-2 rounded-sheet bg-raised px-4 text-sm font-semibold outline-offset-2 outline-accent has-checked:bg-accent has-checked:text-on-accent has-focus-visible:outline-2;

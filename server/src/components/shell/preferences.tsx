@@ -1,6 +1,6 @@
 'use client';
 
-import { Languages, SunMoon } from 'lucide-react';
+import { Contrast, Languages } from 'lucide-react';
 import { useTheme } from 'next-themes';
 import { useRouter } from 'next/navigation';
 import type { ReactNode } from 'react';
@@ -43,7 +43,7 @@ export function Preferences(): ReactNode {
         className="px-0"
         onClick={switchAppearance}
       >
-        <SunMoon />
+        <Contrast />
       </Button>
     </>
   );

@@ -1,12 +1,6 @@
 import type { Indicator } from '@miradouro/domain/api/catalog';
 import type { ReleaseState } from '@miradouro/domain/api/releases';
 import { pool } from '../db/pool';
-import {
-  loadStructure,
-  type IndicatorRecord,
-  type PublicationRecord,
-  type ReleaseRecord,
-} from '../publishing/structure';
 import { readListing, searchPatterns, type Listing, type Query } from './listing';
 
 // What the desk's lists read. They come from the database, so a list shows a save at once.
@@ -67,7 +61,7 @@ const TITLES = `it.id, title_pt as "titlePt", title_en as "titleEn", ${THEME_NAM
 function matching(tables: string, columns: string): string {
   return `${tables} join themes theme on theme.id = it.theme_id
     where ($2::text is null or theme.id = $2) and ($1::text[] = '{}'
-      or fold_text(concat_ws(' ', it.id, ${columns}, theme.name_pt, theme.name_en)) like all($1))`;
+      or concat_ws(' ', it.id, ${columns}, theme.name_pt, theme.name_en) ~* all($1))`;
 }
 
 const MATCHING_INDICATORS = matching(
@@ -152,17 +146,4 @@ export function listReleases(query: Query): Promise<Listing<ListedRelease>> {
     },
     query.page,
   );
-}
-
-interface Records {
-  indicators: IndicatorRecord;
-  publications: PublicationRecord;
-  releases: ReleaseRecord;
-}
-
-export async function findRecord<Kind extends keyof Records>(
-  kind: Kind,
-  id: string,
-): Promise<Records[Kind] | undefined> {
-  return (await loadStructure(pool()))[kind].get(id) as Records[Kind] | undefined;
 }

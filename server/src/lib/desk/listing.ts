@@ -4,6 +4,8 @@ import { pool } from '../db/pool';
 import { onlyRow } from '../db/sql';
 
 const PAGE_SIZE = 30;
+// PostgreSQL keeps 32 compiled patterns, and with more would compile them again for each row.
+const MOST_SEARCH_WORDS = 30;
 
 /** A list's filters and page, as they came in the address. */
 export type Query = Record<string, string | undefined>;
@@ -21,12 +23,24 @@ export interface Listing<Row> {
   paging: Paging;
 }
 
-/** Patterns for `fold_text(…) like all($n)`: every word, in any order, with or without accents. */
+const ACCENTED_LETTERS = Array.from({ length: 192 }, (_, index) =>
+  String.fromCharCode(0xc0 + index),
+);
+
+function characterPattern(character: string): string {
+  if (/\d/.test(character)) return character;
+  if (!/\p{L}/u.test(character)) return `\\${character}`;
+  const variants = ACCENTED_LETTERS.filter((letter) => foldText(letter) === character);
+  return `[${character}${variants.join('')}][\u0300-\u036f]?`;
+}
+
+/**
+ * Patterns for `text ~* all($n)`: every word, in any order, with or without accents. Matching the
+ * accents is several times faster than taking them out of each row.
+ */
 export function searchPatterns(text = ''): string[] {
-  return foldText(text)
-    .split(' ')
-    .filter(Boolean)
-    .map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
+  const words = foldText(text).split(' ').filter(Boolean).slice(0, MOST_SEARCH_WORDS);
+  return words.map((word) => [...word].map(characterPattern).join(''));
 }
 
 interface ListingSql {

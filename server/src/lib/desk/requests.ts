@@ -26,7 +26,7 @@ export function listRequests({ q, status, page }: Query): Promise<Listing<Receiv
     {
       columns: COLUMNS,
       from: `requests where ($1::text is null or status = $1) and ($2::text[] = '{}'
-        or fold_text(concat_ws(' ', reference, title, description, email)) like all($2))`,
+        or concat_ws(' ', reference, title, description, email) ~* all($2))`,
       order: 'id desc',
       values: [status, searchPatterns(q)],
     },

@@ -1,4 +1,4 @@
-import type { Queryable } from '../db/pool';
+import { pool, type Queryable } from '../db/pool';
 import { isoInstant, onlyRow } from '../db/sql';
 import {
   keyOf,
@@ -94,4 +94,22 @@ export async function loadStructure(db: Queryable): Promise<Structure> {
     releases: await load(RELEASES),
     ...onlyRow(await db.query<Pick<Structure, 'timeZone' | 'now'>>(CLOCK)),
   };
+}
+
+interface Records {
+  indicators: IndicatorRecord;
+  publications: PublicationRecord;
+  releases: ReleaseRecord;
+}
+
+/** One item, for a page that has no use for the whole structure. */
+export async function findRecord<Kind extends keyof Records>(
+  kind: Kind,
+  id: string,
+): Promise<Records[Kind] | undefined> {
+  const all = { indicators: INDICATORS, publications: PUBLICATIONS, releases: RELEASES }[kind];
+  const { rows } = await pool().query<Records[Kind]>(`select * from (${all}) item where id = $1`, [
+    id,
+  ]);
+  return rows[0];
 }

@@ -4,7 +4,7 @@ import { seedLogins } from '../../../../dev/seed-logins';
 import { withTestDatabase } from '../../../../dev/testing/database';
 import { pool } from '../db/pool';
 import { addMember, listStaff, resetPassword, setDisabled, setRole } from './accounts';
-import { authFor } from './auth';
+import { authFor, sessionHolder } from './auth';
 
 const actor = { kind: 'staff', name: 'Marta' };
 const { publisher, editor } = DEV_LOGINS;
@@ -21,10 +21,7 @@ async function signIn(body, origin = 'http://localhost:3000') {
   return (await auth.signInEmail({ body, returnHeaders: true })).headers.get('set-cookie');
 }
 
-async function holderOf(setCookie) {
-  const headers = new Headers({ cookie: setCookie.split(';')[0] });
-  return (await authFor(headers).getSession({ headers }))?.user;
-}
+const holderOf = (setCookie) => sessionHolder(setCookie.split(';')[0]);
 
 describe('the session cookie', () => {
   it('keeps to the desk, and to HTTPS when the desk was reached by it', async () => {

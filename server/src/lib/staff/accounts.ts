@@ -8,7 +8,7 @@ import type { NewMember, Role, StaffMember } from './member';
 
 export async function listStaff(db: Queryable = pool()): Promise<StaffMember[]> {
   const { rows } = await db.query<StaffMember>(
-    'select id, name, email, role, disabled from staff order by disabled, fold_text(name)',
+    'select id, name, email, role, disabled from staff order by disabled, name',
   );
   return rows;
 }

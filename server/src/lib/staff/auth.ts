@@ -3,7 +3,7 @@ import { nextCookies } from 'better-auth/next-js';
 import { pool } from '../db/pool';
 import { log } from '../log';
 import { settings } from '../settings';
-import { PASSWORD_LENGTH } from './member';
+import { PASSWORD_LENGTH, type StaffMember } from './member';
 
 const WORKING_DAY_IN_SECONDS = 12 * 60 * 60;
 
@@ -23,7 +23,10 @@ async function isEnabled({ userId }: { userId: string }): Promise<boolean> {
   return enabled.rowCount === 1;
 }
 
-function createAuth(secure: boolean): Auth {
+/** The protocol that an instance sets cookies for. */
+type Cookies = 'http' | 'https' | 'none';
+
+function createAuth(cookies: Cookies): Auth {
   return betterAuth<BetterAuthOptions>({
     database: pool(),
     secret: settings().AUTH_SECRET,
@@ -64,13 +67,13 @@ function createAuth(secure: boolean): Auth {
       cookiePrefix: 'miradouro',
       // The cookie has one name on either protocol, and never travels to a public, cached address.
       useSecureCookies: false,
-      defaultCookieAttributes: { secure, path: '/admin' },
+      defaultCookieAttributes: { secure: cookies === 'https', path: '/admin' },
     },
-    plugins: [nextCookies()],
+    plugins: cookies === 'none' ? [] : [nextCookies()],
   });
 }
 
-const instances: Partial<Record<'http' | 'https', Auth>> = {};
+const instances: Partial<Record<Cookies, Auth>> = {};
 
 /**
  * better-auth, for the desk's pages and actions to call. Its own HTTP routes are not mounted, so
@@ -79,7 +82,15 @@ const instances: Partial<Record<'http' | 'https', Auth>> = {};
  */
 export function authFor(request: Headers): Auth['api'] {
   const protocol = request.get('origin')?.startsWith('https:') ? 'https' : 'http';
-  return (instances[protocol] ??= createAuth(protocol === 'https')).api;
+  return (instances[protocol] ??= createAuth(protocol)).api;
+}
+
+/** Leaves an expired cookie alone: clearing it would make Next.js redraw, and lose a typed form. */
+export async function sessionHolder(cookie: string): Promise<StaffMember | undefined> {
+  if (!isDeskOpen()) return undefined;
+  const { api } = (instances.none ??= createAuth('none'));
+  const session = await api.getSession({ headers: new Headers({ cookie }) });
+  return session?.user as StaffMember | undefined;
 }
 
 export function isDeskOpen(): boolean {

@@ -5,7 +5,7 @@ import type { Actor } from '../db/audit';
 import { timeShower, type ShowTime } from '../desk/clock';
 import { chooseLanguage, LANGUAGE_COOKIE } from '../desk/language';
 import { getAuthority } from '../publishing/authority';
-import { authFor, isDeskOpen } from './auth';
+import { sessionHolder } from './auth';
 import type { StaffMember } from './member';
 
 /** Who is at the desk, and how to speak to them. */
@@ -24,17 +24,9 @@ export async function visitorLanguage(): Promise<Language> {
   return chooseLanguage(chosen, (await headers()).get('accept-language'));
 }
 
-async function signedInMember(): Promise<StaffMember | undefined> {
-  // Not the request's own header, which lacks a cookie that the running action has just renewed.
-  const request = new Headers({ cookie: (await cookies()).toString() });
-  if (!isDeskOpen()) return undefined;
-  const session = await authFor(request).getSession({ headers: request });
-  return session?.user as StaffMember | undefined;
-}
-
 /** Read from the database for each request, so that a change of role or access holds at once. */
 export const currentDesk = cache(async (): Promise<Desk | null> => {
-  const staff = await signedInMember();
+  const staff = await sessionHolder((await cookies()).toString());
   if (!staff || staff.disabled) return null;
   const [language, { timeZone }] = await Promise.all([visitorLanguage(), getAuthority()]);
   return {

@@ -1,4 +1,5 @@
 import { instantSchema } from '@miradouro/domain/api/fields';
+import { formatNumber } from '@miradouro/domain/figures/format';
 import type { Language } from '@miradouro/domain/language';
 import { sectionWords } from '../../../../components/shell/sections';
 import { shellWords } from '../../../../components/shell/words';
@@ -51,16 +52,18 @@ export function describeDetail(
     const found = LABELS[language][name];
     return typeof found === 'string' ? found : name;
   }
-  function show(key: string, value: string): string {
+  function show(key: string, value: string | number): string {
+    if (typeof value === 'number') return formatNumber(value, 0, language);
     if (KEYS_WITH_NAMED_VALUES.includes(key)) return label(value);
     return instantSchema.safeParse(value).success ? showTime(value) : value;
   }
   return Object.entries(detail)
+    .sort()
     .map(
       ([key, values]) =>
         `${label(key)}: ${[values]
           .flat()
-          .map((value) => show(key, String(value)))
+          .map((value) => show(key, value))
           .join(', ')}`,
     )
     .join(' · ');

@@ -18,23 +18,22 @@ import { auditWords } from './words';
 
 function ChangeRow({ desk, change }: { desk: Desk; change: LoggedChange }): ReactNode {
   const words = auditWords[desk.language];
-  const { actor, named, subject } = change;
+  const { actor, subject } = change;
+  const name = textOf(change, 'name', desk.language);
   const [entity, verb] = change.action.split('.') as [AuditEntity, AuditVerb];
-  const notes = [named && subject, describeDetail(change.detail, desk)];
+  const notes = [name !== subject && subject, describeDetail(change.detail, desk)];
   return (
     <tr>
       <td className="whitespace-nowrap text-muted tabular-nums">
         {desk.showTime(change.at, 'toTheSecond')}
       </td>
-      <td className="min-w-[10em]">
+      <td className="min-w-[12em]">
         <p className="font-medium">{actor.name}</p>
         {actor.kind !== 'staff' && <p className="text-muted">{words.actors[actor.kind]}</p>}
       </td>
       <td className="w-full min-w-[18em] wrap-anywhere">
         {`${words.verbs[verb]} ${words.entities[entity].toLowerCase()} `}
-        <strong className="font-semibold">
-          {named ? textOf(named, 'name', desk.language) : subject}
-        </strong>
+        <strong className="font-semibold">{name}</strong>
         <p className="text-muted">{notes.filter(Boolean).join(' · ')}</p>
       </td>
     </tr>

@@ -2,7 +2,6 @@
 
 import { z } from 'zod';
 import { commonWords } from '../../../../components/words';
-import { findRecord } from '../../../../lib/desk/catalogue';
 import { datedCode } from '../../../../lib/desk/dated-code';
 import {
   identified,
@@ -21,7 +20,7 @@ import {
   saveRelease,
 } from '../../../../lib/publishing/edit-releases';
 import { toInstant } from '../../../../lib/publishing/instant';
-import type { ReleaseRecord } from '../../../../lib/publishing/structure';
+import { findRecord, type ReleaseRecord } from '../../../../lib/publishing/structure';
 import { TIME_HAS_PASSED, unknownCode } from '../../../../lib/publishing/words';
 import { staffAction } from '../../../../lib/staff/guard';
 import { calendarWords } from './words';

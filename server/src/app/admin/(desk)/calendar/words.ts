@@ -24,7 +24,7 @@ export const calendarWords = defineWords({
     advanceHint: 'Drafts tied to this release become public at the earlier time.',
     repeat: 'Repeat',
     repeatHint:
-      'Adds copies with the same time and indicators. One that would fall on a weekend moves to Monday. Check their titles afterwards.',
+      'Adds copies with the same time and indicators. One that would fall on a weekend moves to Monday. A month, quarter or year at the end of the title moves along.',
     every: 'How often',
     intervals: { 1: 'Every month', 3: 'Every quarter', 6: 'Every six months', 12: 'Every year' },
     times: 'Number of copies',
@@ -58,7 +58,7 @@ export const calendarWords = defineWords({
     advanceHint: 'Os rascunhos associados a esta divulgação tornam-se públicos à nova hora.',
     repeat: 'Repetir',
     repeatHint:
-      'Cria cópias com a mesma hora e os mesmos indicadores. As que calhem ao fim de semana passam para segunda-feira. Reveja depois os títulos.',
+      'Cria cópias com a mesma hora e os mesmos indicadores. As que calhem ao fim de semana passam para segunda-feira. O mês, trimestre ou ano no fim do título avança em cada cópia.',
     every: 'Frequência',
     intervals: {
       1: 'Todos os meses',

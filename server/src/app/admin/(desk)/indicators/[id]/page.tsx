@@ -8,7 +8,7 @@ import { Card } from '../../../../../components/ui/card';
 import { Notice } from '../../../../../components/ui/notice';
 import { Page } from '../../../../../components/ui/page';
 import { commonWords } from '../../../../../components/words';
-import { findRecord } from '../../../../../lib/desk/catalogue';
+import { findRecord } from '../../../../../lib/publishing/structure';
 import { staffPage } from '../../../../../lib/staff/guard';
 import { editIndicator, restore, retire } from '../actions';
 import { IndicatorFields } from '../indicator-fields';

@@ -7,7 +7,7 @@ import { Button } from '../../../../../components/ui/button';
 import { Card } from '../../../../../components/ui/card';
 import { Page } from '../../../../../components/ui/page';
 import { commonWords } from '../../../../../components/words';
-import { findRecord } from '../../../../../lib/desk/catalogue';
+import { findRecord } from '../../../../../lib/publishing/structure';
 import { staffPage } from '../../../../../lib/staff/guard';
 import { deletePublication, editPublication } from '../actions';
 import { PublicationFields } from '../publication-fields';
