@@ -11,6 +11,7 @@ import { useLanguage } from '../../lib/i18n/language';
 import type { CatalogView } from '../../lib/sync/catalog-view';
 import { useCatalog } from '../../lib/sync/hooks';
 import { APP_NAME } from '../../platform/page-title';
+import { ComingUp } from '../calendar/coming-up';
 import { words as searchWords } from '../search/words';
 import { NothingPublished } from '../themes/nothing-published';
 import { Hero } from './hero';
@@ -39,6 +40,7 @@ function Highlights({ catalog }: { catalog: CatalogView }): ReactNode {
     <>
       <NewestStrip catalog={catalog} />
       <Hero indicator={headline} />
+      <ComingUp />
     </>
   );
 }
