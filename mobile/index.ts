@@ -1,3 +1,7 @@
+import { createServerGateway } from './features/alerts/server-gateway';
+import { openDeviceData } from './lib/device-data';
 import { start } from './start';
 
-start({ apiUrl: process.env.EXPO_PUBLIC_API_URL ?? '/api' });
+const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? '/api';
+
+start({ apiUrl, pushGateway: createServerGateway(openDeviceData(apiUrl)) });

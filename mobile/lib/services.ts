@@ -1,9 +1,11 @@
 import { createContext, use } from 'react';
+import type { PushGateway } from './push-gateway';
 
 /** What an entry point hands to the app. */
 export interface Services {
   /** The server's origin followed by `/api`. */
   apiUrl: string;
+  pushGateway: PushGateway;
 }
 
 export const ServicesContext = createContext<Services | null>(null);

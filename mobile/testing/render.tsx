@@ -1,12 +1,15 @@
 import type { Language } from '@miradouro/domain/language';
 import { act, renderRouter } from 'expo-router/testing-library';
 import type { ReactNode } from 'react';
+import { createFakePushGateway } from '../../dev/fake-push-gateway';
 import { SimulatedDevice } from '../../dev/testing/simulated-device';
+import { useAlerts } from '../features/alerts/use-alerts';
 import { AppFrame } from '../features/navigation/app-frame';
 import { ScreenStack } from '../features/navigation/screen-stack';
 import { DataScope } from '../lib/data-scope';
 import { ServicesContext, type Services } from '../lib/services';
 import { SETTINGS } from '../lib/settings/settings';
+import { notifier } from '../platform/notifications';
 
 export interface AppOptions {
   device?: SimulatedDevice;
@@ -14,16 +17,22 @@ export interface AppOptions {
   services?: Partial<Services>;
 }
 
+function Screens() {
+  useAlerts();
+  return <ScreenStack />;
+}
+
 /** Renders routes on a simulated device, and lets its first sync finish. */
 export async function renderRoutes(routesUnder, initialUrl: string, options: AppOptions) {
   const { device = new SimulatedDevice(), language = 'en', services } = options;
   const data = await device.open();
   await data.stored(SETTINGS).update((settings) => ({ ...settings, language }));
+  const pushGateway = createFakePushGateway(notifier);
   const Layout = () => (
-    <ServicesContext value={{ apiUrl: '/api', ...services }}>
+    <ServicesContext value={{ apiUrl: '/api', pushGateway, ...services }}>
       <DataScope data={data}>
         <AppFrame>
-          <ScreenStack />
+          <Screens />
         </AppFrame>
       </DataScope>
     </ServicesContext>
@@ -32,7 +41,7 @@ export async function renderRoutes(routesUnder, initialUrl: string, options: App
   // The router's helper fakes Jest's timers, but the device has a clock of its own.
   jest.useRealTimers();
   await act(() => device.clock.advance());
-  return { device, data, address: () => view.getPathnameWithParams() };
+  return { device, data, pushGateway, address: () => view.getPathnameWithParams() };
 }
 
 /** Renders one part of the app. Its links change `address()` and lead to an empty screen. */

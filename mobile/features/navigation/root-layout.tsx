@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 import { ICON_FONT_FILE } from '../../components/icon';
 import { DataProvider } from '../../lib/data-provider';
 import { FONT_FILES } from '../../lib/theme/font-files';
+import { useAlerts } from '../alerts/use-alerts';
 import { AppFrame } from './app-frame';
 import { ScreenStack } from './screen-stack';
 
@@ -12,6 +13,7 @@ void SplashScreen.preventAutoHideAsync();
 
 function Screens(): ReactNode {
   useEffect(() => void SplashScreen.hideAsync(), []);
+  useAlerts();
   return <ScreenStack />;
 }
 

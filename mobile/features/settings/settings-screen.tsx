@@ -6,6 +6,7 @@ import { Section } from '../../components/section';
 import { useWords } from '../../lib/i18n/language';
 import { useSettings } from '../../lib/settings/use-settings';
 import { HelpSection } from '../about/help-section';
+import { NotificationsSection } from '../alerts/notifications-section';
 import { OfflineSection } from '../offline/offline-section';
 import { words } from './words';
 
@@ -30,6 +31,7 @@ export function SettingsScreen(): ReactNode {
           />
         </Card>
       </Section>
+      <NotificationsSection />
       <OfflineSection />
       <HelpSection />
     </Screen>

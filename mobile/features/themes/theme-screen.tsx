@@ -15,6 +15,7 @@ import { useLanguage } from '../../lib/i18n/language';
 import { useCatalog } from '../../lib/sync/hooks';
 import { usePalette } from '../../lib/theme/palette';
 import { themeLook } from '../../lib/theme/theme-look';
+import { FollowButton } from '../alerts/follow-button';
 import { NotFoundScreen } from '../navigation/not-found-screen';
 import { SaveThemeButton } from '../saved/save-theme-button';
 import { NothingPublished } from './nothing-published';
@@ -58,13 +59,14 @@ export function ThemeScreen(): ReactNode {
       breadcrumb={say.themes}
       onRefresh={refresh}
     >
+      <ChipRow>
+        <FollowButton themeId={theme.id} />
+        {indicators.length > 0 && <SaveThemeButton themeId={theme.id} />}
+      </ChipRow>
       {indicators.length === 0 ? (
         <NothingPublished />
       ) : (
         <>
-          <ChipRow>
-            <SaveThemeButton themeId={theme.id} />
-          </ChipRow>
           <Section title={say.subthemes}>
             <Card flush>
               {catalog.subthemes.filter(inTheme).map((subtheme) => (

@@ -1,0 +1,1 @@
+export { FollowedThemesScreen as default } from '../../../features/alerts/followed-themes-screen';
