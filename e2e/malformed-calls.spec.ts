@@ -130,6 +130,12 @@ for (const operation of OPERATIONS.filter(({ path }) => path !== '/changes')) {
   });
 }
 
+test('a client that offers an upgrade to HTTP/2 is answered in HTTP/1.1', async () => {
+  await call(site, '/api/health');
+  const offer = { headers: { Connection: 'Upgrade', Upgrade: 'h2c' } };
+  expect((await call(site, '/api/catalog', offer)).status).toBe(200);
+});
+
 test('no page fails on a malformed address, method or body', async () => {
   const pages = [
     '/{id}',

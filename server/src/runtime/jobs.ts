@@ -4,6 +4,7 @@ import { forgetExpiredCounts } from '../lib/db/rate-limit';
 import { startHousekeeping } from '../lib/desk/housekeeping';
 import { log } from '../lib/log';
 import { startEmbargoClock } from '../lib/publishing/embargo-clock';
+import { startSourceChecks } from '../lib/sources/schedule';
 
 async function startRateLimitSweep(boss: PgBoss): Promise<void> {
   const queue = 'rate-limit-sweep';
@@ -23,6 +24,7 @@ export async function startJobs(): Promise<() => Promise<void>> {
     await boss.start();
     await startRateLimitSweep(boss);
     await startHousekeeping(boss);
+    await startSourceChecks(boss);
   });
   const stopEmbargoClock = startEmbargoClock();
   return async () => {

@@ -83,6 +83,13 @@ test("a page's nonce is the server's own, and new each time", async () => {
   expect(first.headers['access-control-allow-origin']).toBeUndefined();
 });
 
+test('a form is taken from this site, and refused from another', async () => {
+  const post = (Origin) => get('/admin', { method: 'POST', headers: { Origin } });
+  expect((await post(endpoint.origin)).status).toBe(200);
+  expect((await post('https://other.example')).status).toBe(403);
+  expect((await post('null')).status).toBe(403);
+});
+
 describe('the API', () => {
   test.each([
     ['GET', '/api', 404],

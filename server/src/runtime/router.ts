@@ -30,6 +30,14 @@ function checkPath(path: string): void {
   }
 }
 
+// Next.js makes the same check for its actions, but answers with a 500.
+function checkOrigin({ headers }: IncomingMessage): void {
+  const host = headers['x-forwarded-host'] ?? headers.host;
+  if (headers.origin !== undefined && headers.origin.replace(/^https?:\/\//, '') !== host) {
+    throw new HttpProblem(403, 'This form was sent from another site.');
+  }
+}
+
 function sendProblem(response: ServerResponse, error: unknown): void {
   const { status, headers, body } = asProblem(error);
   if (response.headersSent) response.destroy();
@@ -60,6 +68,7 @@ export function router(
     if (!RENDERED_BY_NEXT.test(path) || !KNOWN_METHODS.includes(method)) {
       return webApp(request, response);
     }
+    if (method === 'POST') checkOrigin(request);
     allowOwnScripts(request, response);
     return next(request, response);
   }

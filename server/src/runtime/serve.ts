@@ -32,7 +32,11 @@ async function reachDatabase(): Promise<void> {
 export async function serve({ PORT, HOST, TRUSTED_PROXIES }: Settings): Promise<void> {
   await reachDatabase();
   await migrate();
-  const app = next({ dev: process.env.NODE_ENV === 'development', dir: NEXT_PROJECT, port: PORT });
+  const dev = process.env.NODE_ENV === 'development';
+  // Next.js takes over its server's upgrade requests for live reload, and never answers an HTTP
+  // client that offers HTTP/2 that way. In production it is given a server that nobody calls.
+  const httpServer = dev ? undefined : createServer();
+  const app = next({ dev, dir: NEXT_PROJECT, port: PORT, httpServer });
   await app.prepare();
   const stopJobs = await startJobs();
 
