@@ -8,7 +8,8 @@ import { TESTER } from './small-region';
 
 const embargoMs = Number(process.argv[2]);
 const content = (await json(process.stdin)) as DraftContent;
-const draft = await createDraft({ title: 'Test release', content }, TESTER);
+const reason = { pt: 'Teste', en: 'Test' };
+const draft = await createDraft({ title: 'Test release', reason, content }, TESTER);
 const due = Date.now() + embargoMs;
 if (embargoMs === 0) await publishDraft(draft, { actor: TESTER });
 else await scheduleDraft(draft, { at: new Date(due).toISOString() }, { actor: TESTER });

@@ -57,8 +57,11 @@ export function publish(
   return publishContent(draftContent(parts), { actor: OPERATOR, title: 'files', ...options });
 }
 
-export function draft(parts: Partial<DraftContent>): Promise<number> {
-  return createDraft({ title: 'Turismo', content: draftContent(parts) }, STAFF);
+export function draft(
+  parts: Partial<DraftContent>,
+  reason = { pt: 'Revisão', en: 'Revision' },
+): Promise<number> {
+  return createDraft({ title: 'Turismo', reason, content: draftContent(parts) }, STAFF);
 }
 
 export async function select(sql: string): Promise<unknown[][]> {

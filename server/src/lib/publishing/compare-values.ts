@@ -10,6 +10,10 @@ const COPY_NULL = '\\N';
 /** What a given value does to the published one. A conflict is left out when publishing. */
 export type ValueOutcome = 'new' | 'revised' | 'unchanged' | 'conflict';
 
+/** A row of `changes` that replaces, withdraws or hides a figure that was published as final. */
+export const IS_CORRECTION = `(outcome = 'revised' and old_status = 'final'
+  and old_value is distinct from next_value)`;
+
 // Becoming confidential is never a conflict: it holds whatever the figure is by now.
 const CHANGED_SINCE_DRAFTED = `
   g.status <> 'confidential' and (

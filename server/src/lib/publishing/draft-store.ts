@@ -15,9 +15,19 @@ export interface DraftHeading {
 
 export const NO_REASON: Translated = { pt: '', en: '' };
 
+const LONGEST_TITLE = 300;
+
+/** Cuts a title that was made from other names down to what a draft takes. */
+export function fitTitle(title: string): string {
+  return title.length > LONGEST_TITLE ? `${title.slice(0, LONGEST_TITLE - 1)}…` : title;
+}
+
 export function checkHeading({ title, reason = NO_REASON }: DraftHeading): void {
   refuseAny([
-    ...checkFields({ title }, { title: requiredText({ en: 'title', pt: 'título' }, 300) }),
+    ...checkFields(
+      { title },
+      { title: requiredText({ en: 'title', pt: 'título' }, LONGEST_TITLE) },
+    ),
     ...checkReason(reason, 'optional'),
   ]);
 }
@@ -73,6 +83,10 @@ const STORE_VALUES = `
     and (d.value, d.status, d.withdrawn, d.series_break) is distinct from (excluded.value,
       excluded.status, excluded.withdrawn, coalesce(excluded.series_break, d.series_break))`;
 
+// The planner would take a draft that it has not seen for one row, and join it in quadratic time.
+export const ANALYZE_DRAFT_VALUES =
+  'analyze draft_observations (draft_id, indicator_id, period, alters)';
+
 /** Adds rows of the `changes` table to a draft, and says whether that changed it. */
 export async function storeValues(
   db: Queryable,
@@ -80,9 +94,7 @@ export async function storeValues(
   rows: 'all' | 'those waiting in it',
 ): Promise<boolean> {
   const { rowCount } = await db.query(STORE_VALUES, [draftId, rows === 'all']);
-  // The planner would take a draft that it has not seen for one row, and join it in quadratic time.
-  if (rowCount)
-    await db.query('analyze draft_observations (draft_id, indicator_id, period, alters)');
+  if (rowCount) await db.query(ANALYZE_DRAFT_VALUES);
   return Boolean(rowCount);
 }
 

@@ -55,8 +55,8 @@ it('is built up in steps, and published with its reason', async () => {
     actor,
   );
   await addToDraft(id, content('nights 2020-02 112', 'beds 2020-01 -'), actor);
-  await removeFromDraft(id, { indicatorId: 'guests' }, actor);
-  await removeFromDraft(id, { indicatorId: 'beds', period: '2020-02' }, actor);
+  await removeFromDraft(id, { kind: 'indicators', key: 'guests' }, actor);
+  await removeFromDraft(id, { kind: 'indicators', key: 'beds', period: '2020-02' }, actor);
   await describeDraft(id, { title: 'Correção', reason: { pt: 'Gralha', en: 'Typo' } }, actor);
   await publishDraft(id, { actor });
 

@@ -3,7 +3,7 @@ import { recordAudit, type Actor, type AuditEntry } from '../db/audit';
 import { refuse } from '../problems';
 import { checkContent } from './check-content';
 import { compareDraft, compareObservations } from './compare-values';
-import type { DraftContent } from './content';
+import type { DraftContent, ItemKind } from './content';
 import { checkDraft, loadDraftItems } from './draft-items';
 import { requireUnpublished, type Draft } from './draft-list';
 import {
@@ -97,21 +97,21 @@ export function describeDraft(id: number, heading: DraftHeading, actor: Actor): 
   });
 }
 
-/** Takes one value out of a draft or, without a period, all that it has for an indicator. */
+/** Takes out an item, with its values if it is an indicator, or only the value of one period. */
 export function removeFromDraft(
   id: number,
-  { indicatorId, period }: { indicatorId: string; period?: string },
+  { kind, key, period }: { kind: ItemKind; key: string; period?: string },
   actor: Actor,
 ): Promise<void> {
   return editDraft(id, actor, async (db) => {
     await db.query(
       `with item as (
-         delete from draft_items where (draft_id, kind, key) = ($1, 'indicators', $2) and $3::text is null)
+         delete from draft_items where (draft_id, kind, key) = ($1, $2, $3) and $4::text is null)
        delete from draft_observations
-       where (draft_id, indicator_id) = ($1, $2) and period = coalesce($3, period)`,
-      [id, indicatorId, period],
+       where (draft_id, 'indicators', indicator_id) = ($1, $2, $3) and period = coalesce($4, period)`,
+      [id, kind, key, period],
     );
-    return { removed: period ? `${indicatorId} ${period}` : indicatorId };
+    return { removed: period ? `${key} ${period}` : key };
   });
 }
 

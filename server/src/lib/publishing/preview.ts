@@ -3,7 +3,12 @@ import type { PoolClient } from 'pg';
 import { transaction } from '../db/pool';
 import { InputError, type Problem } from '../problems';
 import { checkContent } from './check-content';
-import { compareDraft, compareObservations, type ValueOutcome } from './compare-values';
+import {
+  compareDraft,
+  compareObservations,
+  IS_CORRECTION,
+  type ValueOutcome,
+} from './compare-values';
 import type { DraftContent, Items } from './content';
 import { checkDraft, loadDraftItems } from './draft-items';
 import { requireDraft, type Draft } from './draft-list';
@@ -12,14 +17,9 @@ import { overlappingEmbargoes, type Overlap } from './embargo-guard';
 import { prepareForBulk } from './gate';
 import { observationJson } from './headlines';
 import { mergeItems } from './merge-items';
-import { planReleases } from './release-plan';
+import { releasesAhead, type ReleaseAhead } from './release-plan';
 import { findSlips, type Slip } from './slips';
-import {
-  loadStructure,
-  type IndicatorRecord,
-  type ReleaseRecord,
-  type Structure,
-} from './structure';
+import { loadStructure, type IndicatorRecord, type Structure } from './structure';
 import { summarise, type Summary, type ValueCounts } from './summary';
 
 export interface ValueChange {
@@ -28,6 +28,7 @@ export interface ValueChange {
   published: Observation | null;
   drafted: Observation;
   withdrawn: boolean;
+  isCorrection: boolean;
 }
 
 export interface IndicatorPreview {
@@ -45,8 +46,7 @@ export interface Preview {
   indicators: IndicatorPreview[];
   /** For the names and fields of the items that the summary lists. */
   structure: Record<'before' | 'after', Structure>;
-  /** The releases that new periods belong to, soonest first. The last is the default embargo. */
-  releasesAhead: { release: ReleaseRecord; indicatorIds: string[] }[];
+  releasesAhead: ReleaseAhead[];
 }
 
 export interface DraftPreview extends Preview {
@@ -59,6 +59,7 @@ export interface DraftPreview extends Preview {
 const CHANGED_SERIES = `
   select c.indicator_id as id,
     json_agg(json_build_object('outcome', outcome, 'withdrawn', withdrawn,
+      'isCorrection', ${IS_CORRECTION},
       'drafted', ${observationJson('next_value', 'next_status', 'next_break')},
       'published', case when old_status is not null
         then ${observationJson('old_value', 'old_status', 'old_break')} end
@@ -79,19 +80,6 @@ function outlook({
   const byPeriod = new Map([...before, ...applied].map((row) => [row.period, row]));
   const after = [...byPeriod.values()].sort((a, b) => (a.period < b.period ? -1 : 1));
   return { changes, before, after, slips: findSlips(before, applied) };
-}
-
-async function releasesAhead(db: PoolClient, after: Structure): Promise<Preview['releasesAhead']> {
-  const byRelease = new Map<string, Set<string>>();
-  for (const { releaseId, indicatorId } of await planReleases(db, after)) {
-    byRelease.set(releaseId, (byRelease.get(releaseId) ?? new Set<string>()).add(indicatorId));
-  }
-  return [...byRelease]
-    .map(([id, indicatorIds]) => ({
-      release: existing(after, 'releases', id),
-      indicatorIds: [...indicatorIds],
-    }))
-    .sort((a, b) => Date.parse(a.release.scheduledAt) - Date.parse(b.release.scheduledAt));
 }
 
 async function previewChanges(db: PoolClient, items: Items, before: Structure): Promise<Preview> {

@@ -1,59 +1,27 @@
+import type { PoolClient } from 'pg';
 import { recordAudit, type Actor } from '../db/audit';
-import type { Queryable } from '../db/pool';
 import { refuse, refuseAny } from '../problems';
 import { applyDraft } from './apply-draft';
-import { checkDraft, loadDraftItems } from './draft-items';
+import { approve, takeForApproval, type Approval } from './approval';
 import { requireUnpublished, type Draft } from './draft-list';
 import { editStructure, existing } from './edit-items';
-import { overlappingEmbargoes, underEmbargo } from './embargo-guard';
 import { changeCatalog } from './gate';
 import { toInstant } from './instant';
+import { splitByRelease } from './split-draft';
 import type { Structure } from './structure';
 import type { Summary } from './summary';
 import { TIME_HAS_PASSED } from './words';
 
 // What only publishers may do. The caller checks the role.
 
-export interface Approval {
-  actor: Actor;
-  /** The `updatedAt` of the draft that was previewed, so that nothing unseen is approved. */
-  seenAt?: string;
-  /** The publisher confirmed that this goes out before another draft's embargo on the same values. */
-  despiteEmbargo?: boolean;
-}
-
 /** A time without an offset is in the authority's zone. */
 export type EmbargoEnd = { at: string } | { releaseId: string };
 
-async function approve(
-  db: Queryable,
-  id: number,
-  { seenAt, despiteEmbargo }: Approval,
-  { time, timeZone }: { time: string; timeZone: string },
-): Promise<Draft> {
-  const draft = await requireUnpublished(db, id);
-  if (seenAt !== undefined && seenAt !== draft.updatedAt) {
-    refuse({
-      en: 'Someone changed this draft after you opened it. Look it over again.',
-      pt: 'Alguém alterou este rascunho depois de o ter aberto. Reveja-o.',
-    });
-  }
-  const embargoes = despiteEmbargo ? [] : await overlappingEmbargoes(db, id);
-  refuseAny(
-    embargoes
-      .filter(({ dueAt }) => dueAt > time)
-      .map((embargo) => ({
-        field: 'despiteEmbargo',
-        message: underEmbargo(embargo.example, embargo, timeZone),
-      })),
-  );
-  return draft;
-}
-
 /** Publishes a draft now, also one that was waiting for a later time. */
 export function publishDraft(id: number, approval: Approval): Promise<Summary> {
-  return editStructure(async (change, { now, timeZone }) => {
-    const draft = await approve(change.db, id, approval, { time: now, timeZone });
+  return editStructure(async (change, published) => {
+    const draft = await takeForApproval(change.db, id, approval);
+    await approve(change.db, draft, { time: published.now, published }, approval);
     return applyDraft(change, draft, approval.actor);
   });
 }
@@ -67,24 +35,51 @@ function timeOf(end: EmbargoEnd, published: Structure): string {
   return time;
 }
 
+async function embargo(
+  db: PoolClient,
+  draft: Draft,
+  { end, published }: { end: EmbargoEnd; published: Structure },
+  approval: Approval,
+): Promise<void> {
+  const time = timeOf(end, published);
+  await approve(db, draft, { time, published }, approval);
+  await db.query(
+    `update drafts set state = 'scheduled', automatic = false, publish_at = $2, release_id = $3
+     where id = $1`,
+    'at' in end ? [draft.id, time, null] : [draft.id, null, end.releaseId],
+  );
+  await recordAudit(db, {
+    actor: approval.actor,
+    action: 'draft.scheduled',
+    subject: draft.title,
+    detail: { draftId: draft.id, ...end, at: time },
+  });
+}
+
 /** Puts a draft under embargo, or moves its embargo. */
 export function scheduleDraft(id: number, end: EmbargoEnd, approval: Approval): Promise<void> {
+  return editStructure(async ({ db }, published) =>
+    embargo(db, await takeForApproval(db, id, approval), { end, published }, approval),
+  );
+}
+
+/** Puts each new period under embargo until its own release. Gives the number of drafts that takes. */
+export function scheduleByRelease(id: number, approval: Approval): Promise<number> {
   return editStructure(async ({ db }, published) => {
-    const time = timeOf(end, published);
-    const { title } = await approve(db, id, approval, { time, timeZone: published.timeZone });
-    await checkDraft(db, id, (await loadDraftItems(db, id, published)).items, published);
-    await db.query(
-      `update drafts set state = 'scheduled', automatic = false, publish_at = $2, release_id = $3
-       where id = $1`,
-      'at' in end ? [id, time, null] : [id, null, end.releaseId],
-    );
-    const detail = { draftId: id, ...end, at: time };
-    await recordAudit(db, {
-      actor: approval.actor,
-      action: 'draft.scheduled',
-      subject: title,
-      detail,
-    });
+    const parts = await splitByRelease(db, await takeForApproval(db, id, approval), published);
+    if (parts.length === 0) {
+      refuse({
+        en: 'No release is ahead for these figures any more. Choose a time, or publish now.',
+        pt: 'Já não há divulgações futuras para estes valores. Escolha uma hora ou publique agora.',
+      });
+    }
+    for (const { draft, release } of parts) {
+      // The calendar does not know yet of a release that the draft itself adds or moves.
+      const isOnCalendar = published.releases.get(release.id)?.scheduledAt === release.scheduledAt;
+      const end = isOnCalendar ? { releaseId: release.id } : { at: release.scheduledAt };
+      await embargo(db, draft, { end, published }, approval);
+    }
+    return parts.length;
   });
 }
 

@@ -6,6 +6,7 @@ import {
   yearOf,
 } from '@miradouro/domain/figures/period';
 import type { Queryable } from '../db/pool';
+import { existing } from './edit-items';
 import type { ReleaseRecord, Structure } from './structure';
 
 /** A new period that should not come out before a release. */
@@ -78,4 +79,28 @@ export async function planReleases(db: Queryable, structure: Structure): Promise
       return [{ indicatorId, period, releaseId: release.id, isFirst: index === 0 }];
     });
   });
+}
+
+export interface ReleaseAhead {
+  release: ReleaseRecord;
+  indicatorIds: string[];
+}
+
+/** Soonest first. */
+export function groupByRelease(plan: PlannedPeriod[], structure: Structure): ReleaseAhead[] {
+  const byRelease = new Map<string, Set<string>>();
+  for (const { releaseId, indicatorId } of plan) {
+    byRelease.set(releaseId, (byRelease.get(releaseId) ?? new Set<string>()).add(indicatorId));
+  }
+  return [...byRelease]
+    .map(([id, indicatorIds]) => ({
+      release: existing(structure, 'releases', id),
+      indicatorIds: [...indicatorIds],
+    }))
+    .sort((a, b) => Date.parse(a.release.scheduledAt) - Date.parse(b.release.scheduledAt));
+}
+
+/** The releases that the new periods of the `changes` table belong to. */
+export async function releasesAhead(db: Queryable, structure: Structure): Promise<ReleaseAhead[]> {
+  return groupByRelease(await planReleases(db, structure), structure);
 }
