@@ -13,8 +13,23 @@ const OPEN_TO_STRANGERS = ['sign-in/page', 'sign-in/actions signIn'];
 const OPEN_TO_EDITORS = [
   'account/actions changePassword',
   'account/actions signOut',
+  'drafts/[id]/actions describe',
+  'drafts/[id]/actions discard',
+  'drafts/[id]/actions override',
+  'drafts/[id]/actions takeOut',
+  'drafts/upload/route POST',
+  'drafts/values/actions saveTypedValues',
+  'files/actions takeReleases',
+  'files/actions takeSeries',
+  'files/preview/route POST',
+  'matching/actions checkNewIndicator',
   'requests/actions eraseRequesterAddress',
   'requests/actions saveAnswer',
+  'sources/actions checkNow',
+  'sources/actions remove',
+  'sources/actions save',
+  'sources/actions setPaused',
+  'sources/preview/route POST',
 ];
 const CLOSED_TO_EDITORS = ['staff/page'];
 

@@ -35,7 +35,7 @@ export function FormDialog(props: FormDialogProps): ReactNode {
 
   // A second press of Enter must not confirm what has not been read.
   function focusSafely(event: Event): void {
-    if (form.children) return;
+    if (content.current?.querySelector('input:not([type=hidden]), select, textarea')) return;
     event.preventDefault();
     cancel.current?.focus();
   }
@@ -62,7 +62,9 @@ export function FormDialog(props: FormDialogProps): ReactNode {
             onOpenAutoFocus={focusSafely}
             className={`m-auto w-full min-w-0 rounded-sheet border border-hairline bg-card p-4 sm:p-6 ${form.children ? 'max-w-2xl' : 'max-w-md'}`}
           >
-            <Dialog.Title className="font-serif text-2xl font-semibold">{title}</Dialog.Title>
+            <Dialog.Title className="font-serif text-2xl font-semibold cramped:text-lg">
+              {title}
+            </Dialog.Title>
             <Dialog.Description className="mt-1 mb-5 text-sm text-muted">
               {description}
             </Dialog.Description>

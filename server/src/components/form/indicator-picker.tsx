@@ -29,6 +29,8 @@ interface IndicatorPickerProps {
   defaultValue: Named[];
   /** A new choice replaces the last one. */
   single?: boolean;
+  optional?: boolean;
+  onChoose?: (chosen: Named[]) => void;
 }
 
 /** Chooses among thousands of indicators. It lists the matches, or with no search the choices. */
@@ -38,6 +40,8 @@ export function IndicatorPicker({
   hint,
   defaultValue,
   single,
+  optional = true,
+  onChoose,
 }: IndicatorPickerProps): ReactNode {
   const { language } = useViewer();
   const [words, common] = [pickerWords[language], commonWords[language]];
@@ -62,13 +66,18 @@ export function IndicatorPicker({
     else setRemark(text && found.length === 0 ? common.noMatches : undefined);
   }
 
+  function choose(next: Named[]): void {
+    setChosen(next);
+    onChoose?.(next);
+  }
+
   function toggle(indicator: Named): void {
-    if (chosenIds.has(indicator.id)) setChosen(chosen.filter(({ id }) => id !== indicator.id));
-    else setChosen(single ? [indicator] : [...chosen, indicator]);
+    if (chosenIds.has(indicator.id)) choose(chosen.filter(({ id }) => id !== indicator.id));
+    else choose(single ? [indicator] : [...chosen, indicator]);
   }
 
   return (
-    <Field name={name} label={label} hint={hint} optional>
+    <Field name={name} label={label} hint={hint} optional={optional}>
       {(control) => (
         <>
           <input
@@ -94,7 +103,7 @@ export function IndicatorPicker({
                 {remark ?? words.chosen(chosen.length)}
               </p>
               {!single && unchosen.length > 1 && (
-                <Button variant="quiet" onClick={() => setChosen([...chosen, ...unchosen])}>
+                <Button variant="quiet" onClick={() => choose([...chosen, ...unchosen])}>
                   {words.chooseAll(listed.length)}
                 </Button>
               )}

@@ -5,10 +5,12 @@ import {
   CalendarDays,
   ChartColumn,
   ChartLine,
+  FilePenLine,
   History,
   Inbox,
   Landmark,
   LayoutGrid,
+  RadioTower,
   Sunrise,
   Users,
   type LucideIcon,
@@ -26,7 +28,9 @@ export interface SectionEntry {
 /** The sidebar, in order. */
 export const SECTIONS = {
   overview: { href: '/admin', icon: Sunrise, group: 'work' },
+  drafts: { href: '/admin/drafts', icon: FilePenLine, group: 'work' },
   calendar: { href: '/admin/calendar', icon: CalendarDays, group: 'work' },
+  sources: { href: '/admin/sources', icon: RadioTower, group: 'work' },
   requests: { href: '/admin/requests', icon: Inbox, group: 'work' },
   indicators: { href: '/admin/indicators', icon: ChartLine, group: 'catalogue' },
   themes: { href: '/admin/themes', icon: LayoutGrid, group: 'catalogue' },
@@ -43,7 +47,9 @@ export type Section = keyof typeof SECTIONS;
 export const sectionWords = defineWords<Record<Section, string>>({
   en: {
     overview: 'Overview',
+    drafts: 'Drafts',
     calendar: 'Calendar',
+    sources: 'Sources',
     requests: 'Requests',
     indicators: 'Indicators',
     themes: 'Themes',
@@ -56,7 +62,9 @@ export const sectionWords = defineWords<Record<Section, string>>({
   },
   pt: {
     overview: 'Resumo',
+    drafts: 'Rascunhos',
     calendar: 'Calendário',
+    sources: 'Fontes',
     requests: 'Pedidos',
     indicators: 'Indicadores',
     themes: 'Temas',

@@ -65,6 +65,11 @@ function placeProblems(problems: Problem[], form: FormData, language: Language):
   return failure('input', messages.length > 0 ? messages : [CHECK_FIELDS[language]], fields);
 }
 
+/** Not the whole error: PostgreSQL's details quote the row, which may be under embargo. */
+export function logFault(error: unknown): void {
+  log.error({ stack: (error as Error).stack }, 'a desk action failed');
+}
+
 /** Checks a form, does its work, and turns whatever goes wrong into words for staff. */
 export async function runForm<Schema extends z.ZodType>(
   form: FormData,
@@ -83,8 +88,7 @@ export async function runForm<Schema extends z.ZodType>(
     return failure('input', [CHECK_FIELDS[language]], Object.fromEntries(firstLast));
   } catch (error) {
     if (error instanceof InputError) return placeProblems(error.problems, form, language);
-    // Not the whole error: PostgreSQL's details quote the row, which may be under embargo.
-    log.error({ stack: (error as Error).stack }, 'a desk action failed');
+    logFault(error);
     return failure('fault', [FAULT[language]]);
   }
 }

@@ -51,7 +51,18 @@ interface ListingSql {
   values: unknown[];
 }
 
-/** One page of a query. A page that does not exist gives the nearest one that does. */
+/** A page that does not exist gives the nearest one that does. */
+function pagingOf(total: number, wantedPage: string | undefined, size: number): Paging {
+  const page = Math.max(1, Math.min(parseInt(wantedPage ?? '', 10) || 1, Math.ceil(total / size)));
+  return {
+    page,
+    first: Math.min((page - 1) * size + 1, total),
+    last: Math.min(page * size, total),
+    total,
+  };
+}
+
+/** One page of a query. */
 export async function readListing<Row extends QueryResultRow>(
   { columns, from, order, values }: ListingSql,
   wantedPage: string | undefined,
@@ -60,18 +71,21 @@ export async function readListing<Row extends QueryResultRow>(
     `select count(*)::int as total from ${from}`,
     values,
   );
-  const { total } = onlyRow(counted);
-  const page = Math.max(
-    1,
-    Math.min(parseInt(wantedPage ?? '', 10) || 1, Math.ceil(total / PAGE_SIZE)),
-  );
-  const skipped = (page - 1) * PAGE_SIZE;
+  const paging = pagingOf(onlyRow(counted).total, wantedPage, PAGE_SIZE);
+  const skipped = (paging.page - 1) * PAGE_SIZE;
   const { rows } = await pool().query<Row>(
     `select ${columns} from ${from} order by ${order} limit ${PAGE_SIZE} offset ${skipped}`,
     values,
   );
-  return {
-    rows,
-    paging: { page, first: Math.min(skipped + 1, total), last: skipped + rows.length, total },
-  };
+  return { rows, paging };
+}
+
+/** One page of a list that is in memory. */
+export function pageOf<Row>(
+  all: Row[],
+  wantedPage: string | undefined,
+  size: number,
+): Listing<Row> {
+  const paging = pagingOf(all.length, wantedPage, size);
+  return { rows: all.slice(paging.first - 1, paging.last), paging };
 }

@@ -44,14 +44,16 @@ function labelsIn(language: Language): Record<string, unknown> {
 const LABELS = { en: labelsIn('en'), pt: labelsIn('pt') };
 const KEYS_WITH_NAMED_VALUES = ['fields', 'role', 'status'];
 
+export function fieldLabel(name: string, language: Language): string {
+  const found = LABELS[language][name];
+  return typeof found === 'string' ? found : name;
+}
+
 export function describeDetail(
   detail: LoggedChange['detail'],
   { language, showTime }: Desk,
 ): string {
-  function label(name: string): string {
-    const found = LABELS[language][name];
-    return typeof found === 'string' ? found : name;
-  }
+  const label = (name: string): string => fieldLabel(name, language);
   function show(key: string, value: string | number): string {
     if (typeof value === 'number') return formatNumber(value, 0, language);
     if (KEYS_WITH_NAMED_VALUES.includes(key)) return label(value);

@@ -10,6 +10,7 @@ import { Page } from '../../../../../components/ui/page';
 import { commonWords } from '../../../../../components/words';
 import { findRecord } from '../../../../../lib/publishing/structure';
 import { staffPage } from '../../../../../lib/staff/guard';
+import { FigureLinks } from '../../drafts/values/figure-links';
 import { editIndicator, restore, retire } from '../actions';
 import { IndicatorFields } from '../indicator-fields';
 import { indicatorWords } from '../words';
@@ -46,7 +47,12 @@ export default staffPage<{ id: string }>('editor', async ({ language, showTime }
       back="indicators"
       title={textOf(indicator, 'name', language)}
       intro={`${id} · ${words.updated(showTime(indicator.lastUpdated, 'day'))}`}
-      actions={actions}
+      actions={
+        <>
+          <FigureLinks indicatorId={id} language={language} />
+          {actions}
+        </>
+      }
       needsPublisher
     >
       {retiredAt && (

@@ -1,0 +1,46 @@
+import { defineWords } from '@miradouro/domain/language';
+
+export const valueWords = defineWords({
+  en: {
+    title: 'Type values',
+    correct: 'Correct a figure',
+    download: 'Download the figures',
+    intro:
+      'Write periods and numbers as you usually do: Nov 2026 or 4T2026, 1234.5 or 1 234,5. You will check them before anything is public.',
+    into: (title: string): string => `They go into the draft "${title}".`,
+    correctionOf: (names: string): string => `Correction: ${names}`,
+    indicators: 'Indicators',
+    chooseOne: 'Choose an indicator, and type at least one value.',
+    status: 'Status',
+    withdrawn: 'withdrawn',
+    break: 'Break in series',
+    published: (figure: string): string => `Published: ${figure}`,
+    newPeriod: 'New period',
+    latest: (period: string, figure: string): string => `The latest is ${period}: ${figure}`,
+    addRow: 'Another period',
+    removeRow: 'Remove this row',
+    retry: 'Try again',
+    submit: 'Check the values',
+  },
+  pt: {
+    title: 'Escrever valores',
+    correct: 'Corrigir um valor',
+    download: 'Descarregar os valores',
+    intro:
+      'Escreva períodos e números como de costume: nov. 2026 ou 4T2026, 1 234,5 ou 1234.5. Vai revê-los antes de serem públicos.',
+    into: (title) => `Vão para o rascunho «${title}».`,
+    correctionOf: (names) => `Correção: ${names}`,
+    indicators: 'Indicadores',
+    chooseOne: 'Escolha um indicador e escreva pelo menos um valor.',
+    status: 'Estado',
+    withdrawn: 'retirado',
+    break: 'Quebra de série',
+    published: (figure) => `Publicado: ${figure}`,
+    newPeriod: 'Período novo',
+    latest: (period, figure) => `O último é ${period}: ${figure}`,
+    addRow: 'Outro período',
+    removeRow: 'Remover esta linha',
+    retry: 'Tentar de novo',
+    submit: 'Rever os valores',
+  },
+});
