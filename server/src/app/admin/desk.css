@@ -2,6 +2,9 @@
 @source './';
 @source '../../components';
 
+/* A small screen with very large text. */
+@custom-variant cramped (@media (width < 16rem));
+
 /* The values come from domain/src/design/tokens.ts, through components/shell/token-styles.ts. */
 @theme inline {
   --color-*: initial;

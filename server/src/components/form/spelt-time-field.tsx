@@ -29,7 +29,7 @@ export function SpeltTimeField({ defaultValue, ...field }: SpeltTimeFieldProps):
             onChange={(event) => setTime(event.target.value)}
           />
           {time && (
-            <p className="text-sm font-medium text-accent">
+            <p className="text-sm font-medium">
               {`${formatWeekday(time, language)}, ${spellDate(time, language)}, ${time.slice(-5)}`}
             </p>
           )}

@@ -15,8 +15,8 @@ export function Brand({ caption }: { caption: string }): ReactNode {
         <path d="M40 9l-6 4-2 9-4 7-2 11h14z" className="fill-muted" />
       </svg>
       <div className="min-w-0">
-        <p className="font-serif text-xl leading-tight font-semibold">Miradouro</p>
-        <p className="text-xs text-muted">{caption}</p>
+        <p className="font-serif text-[20px] leading-tight font-semibold">Miradouro</p>
+        <p className="text-xs text-muted cramped:hidden">{caption}</p>
       </div>
     </div>
   );

@@ -15,8 +15,7 @@ export const shellWords = defineWords({
     signOut: 'Sign out',
     appearance: 'Switch between light and dark',
     failed: 'This page could not be shown',
-    failedHint:
-      'Nothing was changed. Try again, and if it keeps failing, tell whoever runs the server.',
+    failedHint: 'Try again, and if it keeps failing, tell whoever runs the server.',
     retry: 'Try again',
     missing: 'There is nothing here',
     missingHint: 'It may have been removed, or the address may be mistyped.',
@@ -36,8 +35,7 @@ export const shellWords = defineWords({
     signOut: 'Terminar sessão',
     appearance: 'Alternar entre claro e escuro',
     failed: 'Não foi possível mostrar esta página',
-    failedHint:
-      'Nada foi alterado. Tente de novo e, se continuar a falhar, avise quem gere o servidor.',
+    failedHint: 'Tente de novo e, se continuar a falhar, avise quem gere o servidor.',
     retry: 'Tentar de novo',
     missing: 'Não há nada aqui',
     missingHint: 'Pode ter sido removido, ou o endereço pode estar mal escrito.',

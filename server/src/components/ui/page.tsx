@@ -44,7 +44,7 @@ export function Page({
       )}
       <div className="mb-1 flex flex-wrap items-start gap-x-6 gap-y-3">
         <div className="min-w-0 flex-1 basis-80">
-          <h1 className="font-serif text-2xl font-semibold hyphens-auto sm:text-3xl">{title}</h1>
+          <h1 className="font-serif text-2xl font-semibold sm:text-3xl cramped:text-xl">{title}</h1>
           {intro && <p className="mt-1 max-w-2xl text-sm text-muted">{intro}</p>}
         </div>
         {actions && <div className="flex max-w-full flex-wrap gap-2">{actions}</div>}

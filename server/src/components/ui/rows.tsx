@@ -27,7 +27,7 @@ interface RowProps {
 export function Row({ title, detail, leading, href, children }: RowProps): ReactNode {
   return (
     <li
-      className={`relative flex items-center gap-3 px-4 py-3 ${href ? 'hover:bg-raised/50' : ''}`}
+      className={`relative flex items-center gap-3 px-4 py-3 cramped:flex-col cramped:items-stretch ${href ? 'hover:bg-raised/50' : ''}`}
     >
       {leading}
       <div className="flex min-w-0 flex-1 flex-wrap items-center gap-x-4 gap-y-2">
@@ -47,7 +47,7 @@ export function Row({ title, detail, leading, href, children }: RowProps): React
           {children}
         </div>
       </div>
-      {href && <ChevronRight className="size-4 shrink-0 text-muted" />}
+      {href && <ChevronRight className="size-4 shrink-0 text-muted cramped:hidden" />}
     </li>
   );
 }

@@ -23,7 +23,7 @@ export function StatTile({ icon: Icon, value, label, tint, href }: StatTileProps
   const content = (
     <>
       <Icon className="mb-2 size-4.5" />
-      <span className="block text-[min(2.25rem,11vw)] leading-tight font-light text-text tabular-nums">
+      <span className="block text-2xl font-light sm:text-4xl text-text tabular-nums">
         {value}
       </span>{' '}
       <span className="block text-sm text-muted">{label}</span>

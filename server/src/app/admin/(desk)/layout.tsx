@@ -22,7 +22,7 @@ export default staffPage('editor', ({ staff, language, canPublish }, { children 
       </a>
       <div className="group/frame flex min-h-dvh flex-col lg:flex-row">
         <Sidebar>
-          <div className="flex flex-wrap gap-2 border-t border-hairline pt-2">
+          <div className="flex flex-wrap items-center gap-2 border-t border-hairline pt-2">
             <Link
               href="/admin/account"
               className="flex w-full items-center gap-3 rounded-icon-tile p-1.5 text-sm hover:bg-raised/50"

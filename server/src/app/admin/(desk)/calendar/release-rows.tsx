@@ -10,7 +10,7 @@ import { calendarWords } from './words';
 /** A large figure over a small word, at the start of a row. */
 export function DateMark({ large, small }: { large: string; small: string }): ReactNode {
   return (
-    <p className="w-[4.6em] max-w-1/3 shrink-0 text-center text-xs text-muted">
+    <p className="w-[4.6em] shrink-0 text-center cramped:w-auto cramped:text-left text-xs text-muted">
       <span className="block text-lg leading-tight font-semibold text-text tabular-nums">
         {large}
       </span>{' '}

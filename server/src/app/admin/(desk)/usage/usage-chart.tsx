@@ -27,7 +27,7 @@ export function UsageChart({ days }: { days: DailyUsage[] }): ReactNode {
       className="text-xs"
     >
       <CartesianGrid {...GRID_LOOK} />
-      <XAxis {...AXIS_LOOK} dataKey="day" minTickGap={32} />
+      <XAxis {...AXIS_LOOK} dataKey="day" height={44} minTickGap={32} />
       <YAxis {...AXIS_LOOK} width="auto" allowDecimals={false} tickFormatter={count} />
       <Tooltip {...TOOLTIP_LOOK} formatter={count} />
       <Legend iconType="plainline" itemSorter={null} />
