@@ -7,7 +7,11 @@ import { call } from '../dev/testing/http';
 import { openSite } from '../dev/testing/site';
 import { publishFromOutside, SMALL_REGION } from '../dev/testing/small-region';
 
-const DEVICE = '3f2b8c1e-5d4a-4b6c-9e7f-0a1b2c3d4e5f';
+const FOLLOWER = '3f2b8c1e-5d4a-4b6c-9e7f-0a1b2c3d4e5f';
+const DEVICE_IDS = {
+  '/api/devices/{id}': '9c1d7a52-0b3e-4f68-a1d4-5e6f7a8b9c0d',
+  '/api/devices/{id}/alerts': FOLLOWER,
+};
 
 // Each call is right but for a few parts, so that it gets past the first check.
 const RIGHT = {
@@ -74,7 +78,7 @@ function bodies(schema) {
 }
 
 function addresses(template, parameterNames) {
-  const id = fc.constant(template.includes('devices') ? DEVICE : 'nights');
+  const id = fc.constant(DEVICE_IDS[template] ?? 'nights');
   const parameters = parameterNames.map((name) =>
     mostly(fc.constant(RIGHT[name]), awkwardInAddress).map((value) => `${name}=${value}`),
   );
@@ -99,6 +103,7 @@ let site;
 test.beforeAll(async () => {
   site = await openSite();
   await publishFromOutside(site.databaseUrl, SMALL_REGION);
+  await call(site, `/api/devices/${FOLLOWER}`, { method: 'PUT', body: JSON.stringify(RIGHT) });
 });
 test.afterAll(() => site.close());
 
