@@ -1,4 +1,4 @@
-import { deviceSchema, type Device } from '@miradouro/domain/api/alerts';
+import { deviceSchema, type Announcement, type Device } from '@miradouro/domain/api/alerts';
 import { catalogQuery, feedQuery, observationsQuery } from '@miradouro/domain/api/parameters';
 import { indicatorRequestSchema, type IndicatorRequest } from '@miradouro/domain/api/requests';
 import { cutRange } from '@miradouro/domain/figures/series';
@@ -27,6 +27,7 @@ export interface Records {
   series: Map<string, PublishedSeries>;
   requests: IndicatorRequest[];
   devices: Map<string, Device>;
+  announcements: Announcement[];
 }
 
 type Route = (records: Records, call: Call, id: string) => Reply;
@@ -88,8 +89,23 @@ const takeRequest: Route = ({ requests }, { body }) => {
 };
 
 const registerDevice: Route = ({ devices, version }, { body }, id) => {
-  devices.set(id, deviceSchema.parse(JSON.parse(body)));
+  const device = deviceSchema.parse(JSON.parse(body));
+  if (device.themeIds.length > 0) devices.set(id, device);
+  else devices.delete(id);
   return json({ catalogVersion: String(version) });
+};
+
+const missedAlerts: Route = ({ devices, announcements, version }, { query, headers }, id) => {
+  const device = devices.get(id);
+  if (!device || headers.authorization !== `Bearer ${device.pushToken}`) {
+    return problem(401, 'This is not the token of a registered device.');
+  }
+  const items = announcements
+    .filter(({ catalogVersion }) => Number(catalogVersion) > Number(query.after))
+    .filter(
+      ({ themeId, kind }) => device.themeIds.includes(themeId) && device.kinds.includes(kind),
+    );
+  return json({ catalogVersion: String(version), items });
 };
 
 const ROUTES: [RegExp, Route][] = [
@@ -99,6 +115,7 @@ const ROUTES: [RegExp, Route][] = [
   [/^GET \/calendar\.ics$/, feed],
   [/^POST \/requests$/, takeRequest],
   [/^PUT \/devices\/([^/]+)$/, registerDevice],
+  [/^GET \/devices\/([^/]+)\/alerts$/, missedAlerts],
   [/^GET \/health\/live$/, () => json({ status: 'ok' })],
 ];
 

@@ -1,3 +1,4 @@
+import type { Announcement } from '@miradouro/domain/api/alerts';
 import type { Clock } from '@miradouro/mobile/lib/clock';
 import { FIRST_PUBLISHED, FIXTURE_SERIES, type PublishedSeries } from './fixtures';
 import { NOT_MODIFIED, problem, route, type Call, type Records, type Reply } from './routes';
@@ -28,6 +29,7 @@ export class StandIn {
     ),
     requests: [],
     devices: new Map(),
+    announcements: [],
   };
   private faults: { fault: Fault; path: string; times: number }[] = [];
   private readonly clock: Pick<Clock, 'after'>;
@@ -50,6 +52,24 @@ export class StandIn {
     if (!series) throw new Error(`The fixtures have no indicator ${id}.`);
     const lastUpdated = new Date((this.records.version += 1000)).toISOString();
     this.records.series.set(id, { ...series, ...changes, lastUpdated });
+  }
+
+  /** Announces items together. Unless they say otherwise, they are new indicators in Tourism. */
+  announce(...items: (Partial<Announcement> & { itemId: string })[]): Announcement[] {
+    const catalogVersion = String((this.records.version += 1000));
+    const announced = items.map(({ kind = 'indicator', ...item }) => ({
+      key: `${kind}:${item.itemId}`,
+      kind,
+      catalogVersion,
+      themeId: 'tourism',
+      titlePt: `Título ${item.itemId}`,
+      titleEn: `Title ${item.itemId}`,
+      period: null,
+      url: null,
+      ...item,
+    }));
+    this.records.announcements.push(...announced);
+    return announced;
   }
 
   /** Null is a broken connection. */

@@ -1,3 +1,4 @@
+import type { Announcement } from '@miradouro/domain/api/alerts';
 import type { StreamingFetch } from '@miradouro/mobile/lib/api/change-stream';
 import { openData, type Data } from '@miradouro/mobile/lib/data';
 import type { KeyValueStorage } from '@miradouro/mobile/lib/storage/disk';
@@ -83,10 +84,18 @@ export class SimulatedDevice {
   }
 
   /** Sends the server's version down the change stream. */
-  announce(): Promise<void> {
-    const change = { catalogVersion: String(this.server.records.version), items: [] };
+  announce(items: Announcement[] = []): Promise<void> {
+    const change = { catalogVersion: String(this.server.records.version), items };
     const event = Buffer.from(`data: ${JSON.stringify(change)}\n\n`);
     if (this.radio.connected) this.running.forEach(({ stream }) => stream?.enqueue(event));
+    return this.clock.advance();
+  }
+
+  dropStream(): Promise<void> {
+    for (const process of this.running) {
+      process.stream?.close();
+      delete process.stream;
+    }
     return this.clock.advance();
   }
 

@@ -1,3 +1,4 @@
+import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 import 'react-native-gesture-handler/jestSetup';
 
@@ -15,3 +16,11 @@ jest.mock('@react-native-community/netinfo', () =>
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
 
 configure({ asyncUtilTimeout: 10_000 });
+
+// The query cache tidies up after five minutes, which Jest would wait for before it exits.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (action, delay) => setTimeout(action, delay).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  setInterval,
+  clearInterval,
+});

@@ -9,7 +9,8 @@ import { coalesce } from '../../lib/sync/coalesce';
 import { FOLLOWED_THEMES, themesOn } from './followed-themes';
 import { PUSH_ACCESS, WANTED_KINDS } from './preferences';
 
-const NO_RECORD = '';
+const NO_RECORD = 'none';
+export const LOST_RECORD = 'lost';
 
 const registrationSchema = z.object({
   /** What the server holds for this device, as JSON. Null while that is in doubt. */
@@ -117,15 +118,23 @@ export function keepRegistered(data: Data, language: () => Language): () => void
     void send();
   }
   review();
-  return watchAll(
-    [
-      data.stored(FOLLOWED_THEMES).store,
-      data.stored(WANTED_KINDS).store,
-      data.stored(PUSH_ACCESS).store,
-      data.stored(SETTINGS).store,
-      // A call that was refused gets another chance at each sync.
-      data.connection.store,
-    ],
-    review,
-  );
+
+  // Only once, or a server that never accepts the token would be called without pause.
+  const stopAwaitingLoss = data.stored(REGISTRATION).store.subscribe(({ record }) => {
+    if (record !== LOST_RECORD) return;
+    stopAwaitingLoss();
+    void send();
+  });
+  const choices = [
+    data.stored(FOLLOWED_THEMES).store,
+    data.stored(WANTED_KINDS).store,
+    data.stored(PUSH_ACCESS).store,
+    data.stored(SETTINGS).store,
+  ];
+  // The connection reports at each sync, which gives a refused call another chance.
+  const stopWatching = watchAll([...choices, data.connection.store], review);
+  return () => {
+    stopAwaitingLoss();
+    stopWatching();
+  };
 }

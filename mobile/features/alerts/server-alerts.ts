@@ -6,7 +6,7 @@ import { refusalStatus } from '../../lib/api/http';
 import type { Data } from '../../lib/data';
 import type { ReceiveHandler } from '../../lib/push-gateway';
 import { PUSH_ACCESS } from './preferences';
-import { hasTopics, REGISTRATION, type Registration } from './registration';
+import { hasTopics, LOST_RECORD, REGISTRATION, type Registration } from './registration';
 
 const UNKNOWN_DEVICE = 401;
 
@@ -42,7 +42,9 @@ export async function collectMissed(
     await deliver(data, receive, missed, registration.since);
     return registration.since;
   } catch (error) {
-    if (refusalStatus(error) === UNKNOWN_DEVICE) await update((old) => ({ ...old, record: null }));
+    if (refusalStatus(error) === UNKNOWN_DEVICE) {
+      await update((old) => ({ ...old, record: LOST_RECORD }));
+    }
     return null;
   }
 }

@@ -1,4 +1,3 @@
-import { formatMonth } from '@miradouro/domain/dates';
 import { useState, type ReactNode } from 'react';
 import { Button } from '../../components/button';
 import { Chip, ChipRow } from '../../components/chip';
@@ -6,6 +5,7 @@ import { Sheet } from '../../components/sheet';
 import { useLanguage } from '../../lib/i18n/language';
 import type { Filtered, Filters } from './filters';
 import { MonthPicker } from './month-picker';
+import { monthLabel } from './schedule';
 import { ThemeChoices } from './theme-choices';
 import { words } from './words';
 
@@ -44,7 +44,7 @@ export function FilterChips({ filters, filtered, onChange }: FilterChipsProps): 
       <Chip
         icon="calendar-month"
         trailingIcon="chevron-down"
-        label={month ? formatMonth(month, language) : say.allMonths}
+        label={month ? monthLabel(month, language) : say.allMonths}
         selected={month !== null}
         onPress={() => setPicking('month')}
       />

@@ -1,9 +1,9 @@
-import { formatMonth } from '@miradouro/domain/dates';
 import type { ReactNode } from 'react';
 import { RadioGroup, RadioRow } from '../../components/choice-rows';
 import { Sheet } from '../../components/sheet';
 import { useLanguage } from '../../lib/i18n/language';
 import type { MonthPickerProps } from './month-picker';
+import { monthLabel } from './schedule';
 import { words } from './words';
 
 export function MonthPicker({ month, counts, onPick, onClose }: MonthPickerProps): ReactNode {
@@ -16,7 +16,7 @@ export function MonthPicker({ month, counts, onPick, onClose }: MonthPickerProps
         {[...counts].map(([choice, count]) => (
           <RadioRow
             key={choice}
-            title={formatMonth(choice, language)}
+            title={monthLabel(choice, language)}
             value={String(count)}
             checked={choice === month}
             onChange={() => onPick(choice)}

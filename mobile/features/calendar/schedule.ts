@@ -1,5 +1,5 @@
 import type { Release } from '@miradouro/domain/api/releases';
-import { formatDay, formatTime, formatWeekday } from '@miradouro/domain/dates';
+import { formatDay, formatMonth, formatTime, formatWeekday } from '@miradouro/domain/dates';
 import type { Language } from '@miradouro/domain/language';
 import { isSameDay } from 'date-fns/isSameDay';
 import { dotted } from '../../components/dotted';
@@ -10,6 +10,11 @@ export function upcomingReleases(releases: readonly Release[], now: number): Rel
   return releases
     .filter(({ state, scheduledAt }) => state !== 'published' && Date.parse(scheduledAt) > now)
     .sort((one, other) => Date.parse(one.scheduledAt) - Date.parse(other.scheduledAt));
+}
+
+/** With a capital, which Portuguese months lack inside a sentence. */
+export function monthLabel(month: string, language: Language): string {
+  return formatMonth(month, language).replace(/^./, (letter) => letter.toUpperCase());
 }
 
 /** "was 18 Jan" for a postponed release, or "was 09:00" when it kept its day. */
