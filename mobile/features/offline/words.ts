@@ -21,7 +21,7 @@ export const words = defineWords({
     offline: 'Sem ligação',
     showingDataFrom: (date) => `Sem ligação – a mostrar dados de ${date}`,
     section: 'Utilização offline',
-    wifiOnly: 'Sincronização automática só com Wi-Fi',
+    wifiOnly: 'Sincronizar só com Wi-Fi',
     waitingForWifi: 'À espera de Wi-Fi. O que abrir ou pedir continua a usar dados móveis.',
     storageUsed: 'Espaço ocupado',
     storageFailing:

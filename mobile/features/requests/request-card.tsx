@@ -63,7 +63,7 @@ export function RequestCard({ entry, onDiscard }: Discardable & { entry: OwnRequ
       <View style={styles.lines}>
         <Heading title={request.title} stage={progress?.status ?? state} />
         <Text variant="small" tone="muted" selectable>
-          {dotted(formatDate(createdAt, language), reference && `${say.reference} ${reference}`)}
+          {dotted(reference, formatDate(createdAt, language))}
         </Text>
       </View>
       {request.description !== '' && <Text variant="small">{request.description}</Text>}

@@ -123,5 +123,5 @@ export const SavedRow = memo(function SavedRow(item: SavedItem & { editing: bool
 const styles = StyleSheet.create({
   action: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   retired: { alignItems: 'center' },
-  retry: { justifyContent: 'center', marginVertical: -spacing.sm, borderRadius: radii.sheet },
+  retry: { justifyContent: 'center', marginVertical: -spacing.xs, borderRadius: radii.sheet },
 });

@@ -67,6 +67,8 @@ export function createDownloads(parts: Parts): Downloads {
     if (entry && connection.isOnline() && stateOf(id) !== 'retired') {
       try {
         await saved.setCopy(id, await fetchSeries(id, entry.copy));
+        // A newer catalog may have arrived during the write.
+        if (stateOf(id) === 'stale') await download(id);
       } catch {
         saved.setFailure(id, entry.failure ?? 'download');
       }
