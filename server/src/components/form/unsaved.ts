@@ -1,4 +1,6 @@
 import { useEffect } from 'react';
+import { useWords } from '../viewer';
+import { commonWords } from '../words';
 
 /** True unless a form inside `scope` holds typed text that staff, when asked, want to keep. */
 export function mayDiscard(scope: ParentNode | null, question: string): boolean {
@@ -6,10 +8,18 @@ export function mayDiscard(scope: ParentNode | null, question: string): boolean 
 }
 
 export function useUnloadWarning(unsaved: boolean): void {
+  const question = useWords(commonWords).discard;
   useEffect(() => {
     if (!unsaved) return;
-    const warn = (event: BeforeUnloadEvent): void => event.preventDefault();
-    window.addEventListener('beforeunload', warn);
-    return () => window.removeEventListener('beforeunload', warn);
-  }, [unsaved]);
+    const listening = new AbortController();
+    const options = { signal: listening.signal };
+    // The browser's Back button unloads nothing while it stays inside the desk.
+    function askOnBack(event: NavigateEvent): void {
+      const canAsk = event.navigationType === 'traverse' && event.cancelable;
+      if (canAsk && !window.confirm(question)) event.preventDefault();
+    }
+    window.addEventListener('beforeunload', (event) => event.preventDefault(), options);
+    window.navigation?.addEventListener('navigate', askOnBack, options);
+    return () => listening.abort();
+  }, [unsaved, question]);
 }

@@ -68,11 +68,13 @@ export function ChangeChart({ label, before, after, decimals }: ChangeChartProps
       width="100%"
       height={240}
       data={points}
+      // Room for the last label to stand under its own point.
+      margin={{ top: 10, right: 36 }}
       aria-label={label}
       className="text-xs"
     >
       <CartesianGrid {...GRID_LOOK} />
-      <XAxis {...AXIS_LOOK} dataKey="period" minTickGap={32} />
+      <XAxis {...AXIS_LOOK} dataKey="period" minTickGap={20} />
       <YAxis
         {...AXIS_LOOK}
         width="auto"
@@ -84,7 +86,7 @@ export function ChangeChart({ label, before, after, decimals }: ChangeChartProps
         {...TOOLTIP_LOOK}
         formatter={(value) => formatUnrounded(Number(value), decimals, language)}
       />
-      <Legend iconType="plainline" />
+      <Legend iconType="plainline" itemSorter={({ dataKey }) => (dataKey === 'before' ? 0 : 1)} />
       {LINES.filter(({ key }) => key === 'after' || before.length > 0).map(({ key, ...look }) => (
         <Line
           key={key}

@@ -1,5 +1,4 @@
 import { shiftPeriod } from '@miradouro/domain/figures/period';
-import { isDeepStrictEqual } from 'node:util';
 import { ITEM_KINDS, type ItemKind } from '../publishing/content';
 import type { DraftPreview, IndicatorPreview } from '../publishing/preview';
 import type { IndicatorRecord } from '../publishing/structure';
@@ -105,7 +104,7 @@ export function reviewItems({ draft, summary, structure }: DraftPreview): ItemRe
       .filter(
         (name) =>
           !KEPT_BY_PUBLISHING.test(name) &&
-          !isDeepStrictEqual(before[name] ?? '', after[name] ?? ''),
+          String(before[name] ?? '') !== String(after[name] ?? ''),
       )
       .map((name) => ({ name, before: before[name], after: after[name] }));
     const [namePt, nameEn] = [

@@ -22,6 +22,7 @@ const VIEWS = ['changed', 'items', 'unchanged'] as const;
 // A release's series fit on one page.
 const PAGE_SIZE = 50;
 const MOST_OPENED = 3;
+const FEW = 8;
 
 /** All that a draft holds, a page at a time. */
 export function Changes({
@@ -52,10 +53,12 @@ export function Changes({
     value,
     label: `${words.views[value]} · ${formatNumber(lists[value].length, 0, desk.language)}`,
   }));
+  const chips = views.length > 1 ? { name: 'show', label: words.show, options } : undefined;
+  const search = query.q || series.length + items.length > FEW ? words.search : undefined;
 
   return (
     <>
-      <Filters search={words.search} chips={{ name: 'show', label: words.show, options }} />
+      {(search || chips) && <Filters search={search} chips={chips} />}
       <PagedCard
         paging={paging}
         empty={<EmptyState icon={Equal} title={words.nothing} hint={words.nothingHint} />}

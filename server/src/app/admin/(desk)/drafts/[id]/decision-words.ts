@@ -21,6 +21,7 @@ export const decisionWords = defineWords({
     release: 'Release',
     atTime: 'At a set time',
     time: 'Day and time',
+    keepsTime: 'It keeps this time even if a release is postponed.',
     unschedule: 'Take back',
     unscheduleTitle: 'Take back from embargo',
     unscheduleHint:
@@ -43,6 +44,7 @@ export const decisionWords = defineWords({
       'When the draft is ready, ask a publisher to open this page and schedule it.',
     belongsTo: 'This draft is not scheduled yet. Its new figures belong to:',
     laterReleases: (count: number): string => `and ${count} more`,
+    lacks: (count: number): string => `${count} more with no figure in this draft`,
     embargoedUntil: 'Under embargo until',
     tiedTo: 'It moves with the release',
     locked: 'Nothing in it is public, and it cannot be edited.',
@@ -86,6 +88,7 @@ export const decisionWords = defineWords({
     release: 'Divulgação',
     atTime: 'A uma hora marcada',
     time: 'Dia e hora',
+    keepsTime: 'Mantém esta hora mesmo que uma divulgação seja adiada.',
     unschedule: 'Cancelar a publicação',
     unscheduleTitle: 'Cancelar a publicação agendada',
     unscheduleHint:
@@ -108,6 +111,7 @@ export const decisionWords = defineWords({
       'Quando o rascunho estiver pronto, peça a um publicador que abra esta página e o agende.',
     belongsTo: 'Este rascunho ainda não está agendado. Os valores novos pertencem a:',
     laterReleases: (count) => `e mais ${count}`,
+    lacks: (count) => `mais ${count} sem valor neste rascunho`,
     embargoedUntil: 'Sob embargo até',
     tiedTo: 'Acompanha a divulgação',
     locked: 'Nada nele é público, e não pode ser alterado.',

@@ -74,6 +74,7 @@ export function EmbargoFields({ desk, preview }: Review): ReactNode {
           desk={desk}
           name="at"
           label={words.time}
+          hint={words.keepsTime}
           defaultValue={draft.dueAt ?? undefined}
         />
       </Choice>

@@ -1,9 +1,10 @@
 'use client';
 
+import type { Observation } from '@miradouro/domain/api/observations';
 import { formatValue } from '@miradouro/domain/figures/format';
 import { formatPeriod } from '@miradouro/domain/figures/period';
 import { textOf, unitOf } from '@miradouro/domain/language';
-import { ChevronDown } from 'lucide-react';
+import { ArrowRight, ChevronDown } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
 import { Pill } from '../../../../../components/ui/pill';
 import { useHydrated } from '../../../../../components/use-hydrated';
@@ -13,6 +14,19 @@ import { SeriesDetail } from './series-detail';
 import { previewWords } from './words';
 
 const OUTCOMES = ['new', 'revised', 'conflict', 'unchanged'] as const;
+
+function Figure({ figure, decimals }: { figure: Observation; decimals: number }): ReactNode {
+  const { language } = useViewer();
+  const { text, marker } = formatValue(figure, decimals, language);
+  return (
+    <span className="block tabular-nums md:min-w-22 md:text-right">
+      {text} <span className="text-sm font-normal text-muted">{marker}</span>{' '}
+      <span className="block text-sm font-normal text-muted">
+        {formatPeriod(figure.period, language)}
+      </span>
+    </span>
+  );
+}
 
 interface SeriesRowProps {
   series: SeriesReview;
@@ -33,13 +47,18 @@ export function SeriesRow({ series, editableId, startsOpen }: SeriesRowProps): R
   const heading = (
     <span className="block min-w-0 flex-1 basis-64">
       <span className="block font-semibold">{textOf(series, 'name', language)}</span>{' '}
-      <span className="block text-sm text-muted">{[series.id, ...counts].join(' · ')}</span>
+      <span className="block text-sm text-muted">
+        {[series.id, unitOf(series, language), ...counts].join(' · ')}
+      </span>
     </span>
   );
   const newest = series.changes.at(-1)?.drafted;
   if (!newest) return <li className="px-4 py-3">{heading}</li>;
 
-  const { text, marker } = formatValue(newest, series.decimals, language);
+  // The figure that it replaces or, for a new period, follows.
+  const earlier = series.before.findLast(
+    ({ period, value }) => period <= newest.period && value !== null,
+  );
   return (
     <li>
       <button
@@ -56,11 +75,14 @@ export function SeriesRow({ series, editableId, startsOpen }: SeriesRowProps): R
               {words.concerns[concern]}
             </Pill>
           ))}
-          <span className="block max-w-full sm:min-w-44 sm:text-right">
-            <span className="block font-semibold tabular-nums">
-              {text} <span className="text-sm font-normal text-muted">{marker}</span>
-            </span>{' '}
-            <span className="block text-sm text-muted">{`${unitOf(series, language)} · ${formatPeriod(newest.period, language)}`}</span>
+          {earlier && (
+            <span className="text-muted max-md:hidden">
+              <Figure figure={earlier} decimals={series.decimals} />
+            </span>
+          )}
+          {earlier && <ArrowRight className="size-4 text-muted max-md:hidden" />}
+          <span className="max-w-full font-semibold">
+            <Figure figure={newest} decimals={series.decimals} />
           </span>
         </span>
         <ChevronDown className={`size-4 shrink-0 text-muted ${isOpen ? 'rotate-180' : ''}`} />

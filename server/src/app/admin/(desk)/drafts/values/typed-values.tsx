@@ -10,6 +10,7 @@ import { valueWords } from './words';
 
 export function TypedValues({ toCorrect }: { toCorrect: Named[] }): ReactNode {
   const words = useWords(valueWords);
+  const isCorrection = toCorrect.length > 0;
   const [chosen, setChosen] = useState(toCorrect);
   // An indicator that is unticked keeps what was typed for it, in case that was a slip of the hand.
   const [everChosen, setEverChosen] = useState(toCorrect);
@@ -23,20 +24,22 @@ export function TypedValues({ toCorrect }: { toCorrect: Named[] }): ReactNode {
 
   return (
     <>
-      <Card padded>
-        <IndicatorPicker
-          name="chosen"
-          label={words.indicators}
-          optional={false}
-          defaultValue={toCorrect}
-          onChoose={choose}
-        />
-      </Card>
+      {!isCorrection && (
+        <Card padded>
+          <IndicatorPicker
+            name="chosen"
+            label={words.indicators}
+            optional={false}
+            defaultValue={[]}
+            onChoose={choose}
+          />
+        </Card>
+      )}
       {everChosen.map((named) => {
         const isOff = !chosen.some(({ id }) => id === named.id);
         return (
           <fieldset key={named.id} hidden={isOff} disabled={isOff} className="min-w-0">
-            <SeriesRows named={named} isCorrection={toCorrect.length > 0} />
+            <SeriesRows named={named} isCorrection={isCorrection} />
           </fieldset>
         );
       })}
