@@ -36,3 +36,14 @@ export async function standingFailures(): Promise<RecordedRun[]> {
   );
   return rows;
 }
+
+/** A subject's last run, and the last ones before it that changed something or failed. */
+export async function recentRuns(job: JobRun['job'], subject: string): Promise<RecordedRun[]> {
+  const { rows } = await pool().query<RecordedRun>(
+    `with runs as (select * from job_runs where (job, subject) = ($1, $2))
+     select ${COLUMNS} from runs where outcome <> 'unchanged' or id = (select max(id) from runs)
+     order by id desc limit 10`,
+    [job, subject],
+  );
+  return rows;
+}

@@ -36,6 +36,9 @@ const WIPE_DRAFTS = `
     base_value = null, base_status = 'confidential', alters = false
   from changes c where ${SAME_PERIOD} and ${NOW_CONFIDENTIAL}`;
 
+const WIPE_SOURCES = `
+  update source_figures t set value = null from changes c where ${SAME_PERIOD} and ${NOW_CONFIDENTIAL}`;
+
 // A new indicator is announced as such, and not for its figures too.
 const ANNOUNCE_FIGURES = `
   insert into announcements (key, kind, catalog_version, theme_id, item_id, title_pt, title_en, period)
@@ -82,7 +85,13 @@ export async function writeValues(
   change.isPublic = true;
 
   await db.query(KEEP_REPLACED, [at, reason.pt, reason.en]);
-  for (const statement of [DELETE_REPLACED, INSERT_OBSERVATIONS, WIPE_REVISIONS, WIPE_DRAFTS]) {
+  for (const statement of [
+    DELETE_REPLACED,
+    INSERT_OBSERVATIONS,
+    WIPE_REVISIONS,
+    WIPE_DRAFTS,
+    WIPE_SOURCES,
+  ]) {
     await db.query(statement);
   }
   const extended = await refreshHeadlines(change, ids);

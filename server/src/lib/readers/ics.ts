@@ -97,7 +97,7 @@ function readEvents(file: string, events: Component[], notices: Problem[]): Read
     return starts
       .slice(0, MOST_REPEATS)
       .filter((start) => !replaced.includes(start))
-      .map((start) => ({ title, scheduledAt: start, categories, flag }));
+      .map((start) => ({ uid: textOf(event, 'uid'), title, scheduledAt: start, categories, flag }));
   });
 }
 

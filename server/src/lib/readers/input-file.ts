@@ -9,6 +9,9 @@ export interface InputFile {
   bytes: Uint8Array;
 }
 
+export const CALENDAR_START = /^\s*BEGIN:VCALENDAR/i;
+export const JSON_START = /^\s*(?:\{|\[\s*(?:[[\]{"\d]|$))/;
+
 const ZIP_SIGNATURE = '504b0304';
 const XLS_SIGNATURE = 'd0cf11e0';
 const DETECTION = {
@@ -28,6 +31,11 @@ export function checkFileSize(file: string, size: number): void {
       say((w) => w.tooLarge),
       { file },
     );
+}
+
+export async function loadUpload(file: File): Promise<InputFile> {
+  checkFileSize(file.name, file.size);
+  return { name: file.name, bytes: new Uint8Array(await file.arrayBuffer()) };
 }
 
 export interface Workbook {

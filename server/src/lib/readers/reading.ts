@@ -69,6 +69,8 @@ export interface SeriesReading {
 }
 
 export interface ReadRelease {
+  /** Shared by an event's repetitions. Some calendars change it with each download. */
+  uid: string;
   title: string;
   /** A UTC instant, a local time if the calendar gives no zone, or a day if it gives no time. */
   scheduledAt: string;

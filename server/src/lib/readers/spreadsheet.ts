@@ -84,7 +84,9 @@ function layOut(sheet: Sheet, options: ReadOptions): SheetLayout {
       );
   const candidates = metadata < 0 ? lines : lines.slice(0, metadata);
   spellNumberedParts(candidates.map(({ cells }) => cells));
-  const pointed = options.headerRows?.find((rows) => rows.sheet === sheet.name);
+  const pointed =
+    options.headerRows?.find((rows) => rows.sheet === sheet.name) ??
+    options.headerRows?.find((rows) => timelessTitle(rows.sheet) === timelessTitle(sheet.name));
   const found = findBlocks(candidates, pointed).flatMap((block) => {
     checkRowWidths(block, sheet);
     const table = readTable(block, sheet);

@@ -4,7 +4,7 @@ import { csvSheet } from './grid/csv';
 import { workbookSheets } from './grid/workbook';
 import { readCalendar } from './ics';
 import { ineReplies, readIneJson } from './ine-json';
-import { openFile, type InputFile, type Workbook } from './input-file';
+import { CALENDAR_START, JSON_START, openFile, type InputFile, type Workbook } from './input-file';
 import { isRecord } from './json-shape';
 import { jsonStatDatasets, readJsonStat } from './json-stat';
 import type { Reading, ReadOptions } from './reading';
@@ -50,9 +50,8 @@ function readJson(file: string, json: unknown, options: ReadOptions): Reading {
 }
 
 function readText(file: string, text: string, options: ReadOptions): Reading {
-  if (/^\s*BEGIN:VCALENDAR/i.test(text)) return readCalendar(file, text);
-  if (/^\s*(?:\{|\[\s*(?:[[\]{"\d]|$))/.test(text))
-    return readJson(file, parseJson(file, text), options);
+  if (CALENDAR_START.test(text)) return readCalendar(file, text);
+  if (JSON_START.test(text)) return readJson(file, parseJson(file, text), options);
   const eurostat = readEurostatTsv(file, text, options);
   if (eurostat) return eurostat;
   const sheet = csvSheet(file, text);

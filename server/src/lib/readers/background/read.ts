@@ -61,11 +61,11 @@ function queueReader<Result, Item>(
 
 /** `readImportFiles` in a process of its own. Past a limit of size, memory or time, it throws. */
 export async function readImportFilesInBackground(files: InputFile[]): Promise<ImportReading> {
-  const [{ content, problems }, observations] = await queueReader<ImportReading, ObservationInput>(
+  const [{ content, ...rest }, observations] = await queueReader<ImportReading, ObservationInput>(
     { files },
     files,
   );
-  return { content: { ...content, observations }, problems };
+  return { content: { ...content, observations }, ...rest };
 }
 
 /** `readStatisticalFile` in a process of its own. */

@@ -1,5 +1,5 @@
 import { CODE_PATTERN } from '@miradouro/domain/api/fields';
-import { refuse } from '../../problems';
+import { InputError, refuse } from '../../problems';
 import { cellText, isFilled, opensNote, type Cell, type Sheet } from '../grid/sheet';
 import { parseNumber } from '../numbers';
 import { say } from '../words';
@@ -58,19 +58,22 @@ function hasExtraCells({ cells, header }: Row, sheet: Sheet): boolean {
   );
 }
 
-function refuseHeader(file: string, rows: Map<number, Cell[]>): never {
+/** The refusal of a sheet that does not look like an attempt at one of our tables. */
+export class ForeignLayout extends InputError {}
+
+function isMistyped({ missing, others }: Header): boolean {
+  return missing.length === 1 && missing[0] !== 'code' && others.length <= 1;
+}
+
+export function refuseHeader(file: string, rows: Map<number, Cell[]>): never {
   for (const [row, cells] of rows) {
     const near = matchHeader(cells);
-    if (near)
-      refuse(
-        sayOfTable((w) => w.missingColumns(near.table, near.missing.join(', '))),
-        { file, row },
-      );
+    if (!near) continue;
+    const message = sayOfTable((w) => w.missingColumns(near.table, near.missing.join(', ')));
+    const Refusal = isMistyped(near) ? InputError : ForeignLayout;
+    throw new Refusal([{ message, origin: { file, row } }]);
   }
-  return refuse(
-    sayOfTable((w) => w.noHeader),
-    { file },
-  );
+  throw new ForeignLayout([{ message: sayOfTable((w) => w.noHeader), origin: { file } }]);
 }
 
 function completeHeader(sheet: Sheet, cells: Cell[], row: number): Header | undefined {

@@ -1,15 +1,8 @@
 'use server';
 
-import { PERIODICITIES } from '@miradouro/domain/figures/period';
-import { z } from 'zod';
 import { commonWords } from '../../../../components/words';
-import {
-  identified,
-  nameFields,
-  optionalText,
-  requiredText,
-  wholeNumberField,
-} from '../../../../lib/desk/fields';
+import { identified, requiredText } from '../../../../lib/desk/fields';
+import { indicatorForm } from '../../../../lib/desk/indicator-form';
 import {
   restoreIndicator,
   retireIndicator,
@@ -18,26 +11,9 @@ import {
 import { staffAction } from '../../../../lib/staff/guard';
 import { indicatorWords } from './words';
 
-const indicator = identified
-  .extend({
-    ...nameFields,
-    subtheme: requiredText(),
-    definitionPt: optionalText(),
-    definitionEn: optionalText(),
-    unit: requiredText(),
-    unitEn: optionalText(),
-    periodicity: z.enum(PERIODICITIES),
-    decimals: wholeNumberField,
-    source: optionalText(),
-  })
-  .transform(({ subtheme, ...fields }) => {
-    const [themeId = '', subthemeCode = ''] = subtheme.split(':');
-    return { ...fields, themeId, subthemeCode };
-  });
-
 const retirement = identified.extend({ reasonPt: requiredText(), reasonEn: requiredText() });
 
-export const addIndicator = staffAction('publisher', indicator, async (input, desk) => {
+export const addIndicator = staffAction('publisher', indicatorForm, async (input, desk) => {
   await saveIndicator(input, { actor: desk.actor, isNew: true });
   return {
     message: commonWords[desk.language].savedInPublic,
@@ -45,7 +21,7 @@ export const addIndicator = staffAction('publisher', indicator, async (input, de
   };
 });
 
-export const editIndicator = staffAction('publisher', indicator, async (input, desk) => {
+export const editIndicator = staffAction('publisher', indicatorForm, async (input, desk) => {
   await saveIndicator(input, { actor: desk.actor, isNew: false });
   return { message: commonWords[desk.language].savedInPublic };
 });
