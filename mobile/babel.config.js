@@ -1,4 +1,11 @@
 module.exports = (api) => {
   api.cache(true);
-  return { presets: ['babel-preset-expo'] };
+  return {
+    presets: ['babel-preset-expo'],
+    env: {
+      production: { plugins: ['react-native-paper/babel'] },
+      // Jest runs CommonJS, which has no import().
+      test: { plugins: ['@babel/plugin-transform-dynamic-import'] },
+    },
+  };
 };

@@ -9,5 +9,6 @@ export function applySystemLook({ scheme, language }: Look): void {
   page.style.colorScheme = scheme;
   page.style.backgroundColor = background;
   page.style.setProperty('--focus-ring', text);
+  page.style.setProperty('--focus-gap', background);
   document.querySelector('meta[name="theme-color"]')?.setAttribute('content', background);
 }

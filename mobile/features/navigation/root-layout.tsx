@@ -7,11 +7,13 @@ import { DataProvider } from '../../lib/data-provider';
 import { FONT_FILES } from '../../lib/theme/font-files';
 import { useAlerts } from '../alerts/use-alerts';
 import { AppFrame } from './app-frame';
+import { usePrefetchedScreens } from './lazy-screens';
 import { ScreenStack } from './screen-stack';
 
 void SplashScreen.preventAutoHideAsync();
 
 function Screens(): ReactNode {
+  usePrefetchedScreens();
   useEffect(() => void SplashScreen.hideAsync(), []);
   useAlerts();
   return <ScreenStack />;

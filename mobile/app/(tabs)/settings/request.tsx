@@ -1,1 +1,1 @@
-export { RequestScreen as default } from '../../../features/requests/request-screen';
+export { RequestScreen as default } from '../../../features/navigation/lazy-screens';

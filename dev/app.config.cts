@@ -1,0 +1,14 @@
+import 'tsx/cjs';
+import app from '@miradouro/mobile/app.config';
+import type { ExpoConfig } from 'expo/config';
+
+/** The app's own configuration, under names that let both be installed on one phone. */
+const config: ExpoConfig = {
+  ...app,
+  name: `${app.name} Dev`,
+  slug: `${app.slug}-dev`,
+  ios: { ...app.ios, bundleIdentifier: `${app.ios?.bundleIdentifier}.dev` },
+  android: { ...app.android, package: `${app.android?.package}.dev` },
+};
+
+export default config;
