@@ -17,6 +17,7 @@ export function FollowButton({ themeId }: { themeId: string }): ReactNode {
       <Chip
         icon={followed ? 'bell-ring' : 'bell-outline'}
         label={followed ? say.following : say.follow}
+        spokenLabel={followed ? say.followingSpoken : say.follow}
         selected={followed}
         onPress={() => setFollowed(themeId, !followed)}
       />

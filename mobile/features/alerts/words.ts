@@ -19,6 +19,7 @@ export const words = defineWords({
     },
     follow: 'Follow theme',
     following: 'Following',
+    followingSpoken: 'Following theme',
     followed: (theme: string) => `Following ${theme}`,
     followedOffline: (theme: string) => `Following ${theme}. Alerts start once you are online.`,
     followedBlocked: (theme: string) => `Following ${theme}, but notifications are off.`,
@@ -70,6 +71,7 @@ export const words = defineWords({
     },
     follow: 'Seguir tema',
     following: 'A seguir',
+    followingSpoken: 'A seguir o tema',
     followed: (theme) => `Passou a seguir ${theme}`,
     followedOffline: (theme) =>
       `Passou a seguir ${theme}. Os alertas começam quando tiver ligação.`,

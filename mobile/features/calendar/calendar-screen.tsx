@@ -13,7 +13,7 @@ import { useAnnouncementAfterTyping } from '../../components/use-announcement-af
 import { useWords } from '../../lib/i18n/language';
 import { useCatalog } from '../../lib/sync/hooks';
 import { FilterChips } from './filter-chips';
-import { createReleaseFilter, NO_FILTERS, type Filters } from './filters';
+import { createReleaseFilter, NO_FILTERS } from './filters';
 import { ReleaseRow } from './release-row';
 import { ReleaseSheet } from './release-sheet';
 import { SubscribeSheet } from './subscribe-sheet';
@@ -53,7 +53,6 @@ function SubscribeButton(): ReactNode {
 function Calendar({ releases, themes }: { releases: Release[]; themes: Theme[] }): ReactNode {
   const say = useWords(words);
   const [filters, setFilters] = useState(NO_FILTERS);
-  const change = (changes: Partial<Filters>): void => setFilters((old) => ({ ...old, ...changes }));
   const applied = useDeferredValue(filters);
   const filter = useMemo(() => createReleaseFilter(releases, themes), [releases, themes]);
   const filtered = useMemo(() => filter(applied), [filter, applied]);
@@ -94,9 +93,9 @@ function Calendar({ releases, themes }: { releases: Release[]; themes: Theme[] }
           <SearchField
             label={say.search}
             value={filters.query}
-            onChangeText={(query) => change({ query })}
+            onChangeText={(query) => setFilters((old) => ({ ...old, query }))}
           />
-          <FilterChips filters={filters} filtered={filtered} onChange={change} />
+          <FilterChips filters={filters} filtered={filtered} onChange={setFilters} />
         </>
       )}
       {themes.length > 0 && <SubscribeButton />}

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { Button } from '../../components/button';
 import { Chip, ChipRow } from '../../components/chip';
 import { Sheet } from '../../components/sheet';
@@ -12,7 +12,7 @@ import { words } from './words';
 interface FilterChipsProps {
   filters: Filters;
   filtered: Filtered;
-  onChange: (changes: Partial<Filters>) => void;
+  onChange: (change: (old: Filters) => Filters) => void;
 }
 
 export function FilterChips({ filters, filtered, onChange }: FilterChipsProps): ReactNode {
@@ -23,10 +23,16 @@ export function FilterChips({ filters, filtered, onChange }: FilterChipsProps): 
   const close = (): void => setPicking(null);
   const pickMonth = (picked: string | null): void => {
     close();
-    onChange({ month: picked });
+    onChange((old) => ({ ...old, month: picked }));
   };
-  const pickTheme = (id: string, checked: boolean): void =>
-    onChange({ themeIds: checked ? [...themeIds, id] : themeIds.filter((other) => other !== id) });
+  const pickTheme = useCallback(
+    (id: string, checked: boolean): void =>
+      onChange((old) => {
+        const others = old.themeIds.filter((other) => other !== id);
+        return { ...old, themeIds: checked ? [...others, id] : others };
+      }),
+    [onChange],
+  );
   const themeActions = (
     <>
       <Button
@@ -35,7 +41,12 @@ export function FilterChips({ filters, filtered, onChange }: FilterChipsProps): 
         label={say.show(say.releaseCount(filtered.entries.length))}
         onPress={close}
       />
-      <Button wide kind="text" label={say.allThemes} onPress={() => onChange({ themeIds: [] })} />
+      <Button
+        wide
+        kind="text"
+        label={say.allThemes}
+        onPress={() => onChange((old) => ({ ...old, themeIds: [] }))}
+      />
     </>
   );
 

@@ -1,5 +1,6 @@
+import type { Theme } from '@miradouro/domain/api/catalog';
 import { textOf } from '@miradouro/domain/language';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Card } from '../../components/card';
 import { CheckboxRow } from '../../components/choice-rows';
 import { useLanguage } from '../../lib/i18n/language';
@@ -7,32 +8,45 @@ import { useCatalog } from '../../lib/sync/hooks';
 import { usePalette } from '../../lib/theme/palette';
 import { themeLook } from '../../lib/theme/theme-look';
 
-interface ThemeChoicesProps {
-  chosen: readonly string[];
+interface ChoiceProps {
   onChange: (themeId: string, checked: boolean) => void;
-  counts?: ReadonlyMap<string, number>;
   Choice?: typeof CheckboxRow;
 }
 
-/** Every theme, of which any number may be chosen. */
-export function ThemeChoices({
-  chosen,
+const ThemeChoice = memo(function ThemeChoice({
+  theme,
+  count,
+  checked,
   onChange,
-  counts,
   Choice = CheckboxRow,
-}: ThemeChoicesProps): ReactNode {
-  const language = useLanguage();
-  const palette = usePalette();
+}: ChoiceProps & { theme: Theme; count?: number; checked: boolean }): ReactNode {
+  return (
+    <Choice
+      {...themeLook(theme, usePalette())}
+      title={textOf(theme, 'name', useLanguage())}
+      value={count?.toString()}
+      checked={checked}
+      onChange={(next) => onChange(theme.id, next)}
+    />
+  );
+});
+
+interface ThemeChoicesProps extends ChoiceProps {
+  chosen: readonly string[];
+  counts?: ReadonlyMap<string, number>;
+}
+
+/** Every theme, of which any number may be chosen. */
+export function ThemeChoices({ chosen, counts, ...choice }: ThemeChoicesProps): ReactNode {
   return (
     <Card flush>
       {useCatalog()?.themes.map((theme) => (
-        <Choice
+        <ThemeChoice
           key={theme.id}
-          {...themeLook(theme, palette)}
-          title={textOf(theme, 'name', language)}
-          value={counts && String(counts.get(theme.id) ?? 0)}
+          {...choice}
+          theme={theme}
+          count={counts && (counts.get(theme.id) ?? 0)}
           checked={chosen.includes(theme.id)}
-          onChange={(checked) => onChange(theme.id, checked)}
         />
       ))}
     </Card>
