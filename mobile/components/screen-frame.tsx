@@ -1,7 +1,9 @@
 import { spacing } from '@miradouro/domain/design/tokens';
+import { useIsFocused } from 'expo-router';
 import { use, useState, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
+  Platform,
   RefreshControl,
   StyleSheet,
   useWindowDimensions,
@@ -25,12 +27,15 @@ export interface ScreenProps extends HeaderProps {
 export function ScreenFrame({ children, ...header }: ScreenProps): ReactNode {
   const { background } = usePalette();
   const { top, left, right } = useSafeAreaInsets();
+  // In a browser, a tab behind another would still take the keyboard's focus.
+  const behind = !useIsFocused() && Platform.OS === 'web';
   return (
     <KeyboardAvoidingView
       role="main"
       behavior="padding"
       style={[
         styles.frame,
+        behind && styles.hidden,
         { backgroundColor: background, paddingTop: top, paddingLeft: left, paddingRight: right },
       ]}
     >
@@ -80,4 +85,4 @@ export function useScrolling({ back, onRefresh }: ScreenProps): ScrollViewProps 
   };
 }
 
-const styles = StyleSheet.create({ frame: { flex: 1 } });
+const styles = StyleSheet.create({ frame: { flex: 1 }, hidden: { display: 'none' } });

@@ -36,23 +36,24 @@ export function BackBar({ back, breadcrumb, actions }: HeaderProps): ReactNode {
 export function ScreenTitle({ title, subtitle, back, actions }: HeaderProps): ReactNode {
   usePageTitle(title);
   return (
-    <View style={styles.heading}>
-      <View style={styles.titles}>
+    <View>
+      <View style={styles.heading}>
         <Text
           variant={back ? 'headline' : 'title'}
           role="heading"
           aria-level={1}
           maxFontSizeMultiplier={back ? 2 : 1.75}
+          style={styles.title}
         >
           {title}
         </Text>
-        {subtitle ? (
-          <Text variant="small" tone="muted">
-            {subtitle}
-          </Text>
-        ) : null}
+        {!back && actions ? <View style={styles.actions}>{actions}</View> : null}
       </View>
-      {!back && actions}
+      {subtitle ? (
+        <Text variant="small" tone="muted">
+          {subtitle}
+        </Text>
+      ) : null}
     </View>
   );
 }
@@ -75,5 +76,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: spacing.sm,
   },
-  titles: { flexShrink: 1 },
+  title: { flexShrink: 1 },
+  // A touch target is taller than the title, and must not push it down.
+  actions: { flexDirection: 'row', maxWidth: '100%', marginVertical: -5 },
 });

@@ -6,7 +6,7 @@ export function isPublication(item: NewItem): item is Publication {
   return 'url' in item;
 }
 
-/** Latest first. Among items published together, themes take turns. */
+/** Latest first, with one item for each theme and moment before any of them has a second. */
 export function newestItems(
   { indicators, publications }: Pick<Catalog, 'indicators' | 'publications'>,
   count: number,
@@ -21,7 +21,7 @@ export function newestItems(
       turnsTaken.set(batch, turn + 1);
       return { item, time, turn };
     })
-    .sort((a, b) => b.time - a.time || a.turn - b.turn)
+    .sort((a, b) => a.turn - b.turn || b.time - a.time)
     .slice(0, count)
     .map(({ item }) => item);
 }

@@ -23,7 +23,7 @@ interface Entry {
 const FIELD_WEIGHTS = { name: 10, translation: 2, context: 1 };
 const GROUP_WEIGHTS: Record<Group, number> = {
   indicators: 1,
-  themes: 0.7,
+  themes: 1,
   releases: 0.3,
   publications: 0.3,
 };

@@ -1,26 +1,16 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { CatalogGate } from '../../components/catalog-gate';
 import { EmptyState } from '../../components/empty-state';
 import { Screen } from '../../components/screen';
 import { SearchField } from '../../components/search-field';
 import { SkeletonRows } from '../../components/skeleton';
+import { useAnnouncementAfterTyping } from '../../components/use-announcement-after-typing';
 import { useWords } from '../../lib/i18n/language';
-import { announce } from '../../platform/announce';
 import { ResultGroup } from './result-group';
 import { SearchStart } from './search-start';
 import { useRecentSearches } from './use-recent-searches';
 import { useSearch } from './use-search';
 import { words } from './words';
-
-const PAUSE_IN_TYPING_MS = 800;
-
-function useAnnouncementAfterTyping(message: string | null): void {
-  useEffect(() => {
-    if (message === null) return;
-    const timer = setTimeout(() => announce(message), PAUSE_IN_TYPING_MS);
-    return () => clearTimeout(timer);
-  }, [message]);
-}
 
 /** Holds the text itself, so that a keystroke redraws nothing around it. */
 function Search(): ReactNode {

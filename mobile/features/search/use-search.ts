@@ -1,12 +1,12 @@
 import type { Indicator, Publication, Subtheme, Theme } from '@miradouro/domain/api/catalog';
 import type { Release } from '@miradouro/domain/api/releases';
 import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
-import { isFuture } from 'date-fns/isFuture';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useData } from '../../lib/data-context';
 import { useLanguage } from '../../lib/i18n/language';
-import { useCatalog, useReleases } from '../../lib/sync/hooks';
+import { useCatalog } from '../../lib/sync/hooks';
+import { useUpcoming } from '../calendar/use-upcoming';
 import { buildSearchIndex, type Group, type Matches } from './search-index';
 
 export interface SearchResults {
@@ -25,21 +25,14 @@ export interface SearchResults {
 export function useSearch(query: string): SearchResults {
   const language = useLanguage();
   const catalog = useCatalog();
-  const releases = useReleases();
-  const upcoming = useMemo(
-    () =>
-      releases?.filter(
-        ({ scheduledAt, state }) => state !== 'published' && isFuture(scheduledAt),
-      ) ?? [],
-    [releases],
-  );
+  const upcoming = useUpcoming();
   const calendarVersion = useStore(
     useData().published.store,
     ({ calendar }) => calendar?.catalogVersion,
   );
   const { data: index } = useQuery({
     queryKey: ['search-index', catalog?.catalogVersion, calendarVersion, language],
-    queryFn: catalog ? () => buildSearchIndex(catalog, upcoming, language) : skipToken,
+    queryFn: catalog ? () => buildSearchIndex(catalog, upcoming ?? [], language) : skipToken,
     networkMode: 'always',
     staleTime: Infinity,
     placeholderData: keepPreviousData,
@@ -54,7 +47,7 @@ export function useSearch(query: string): SearchResults {
     const results = {
       indicators: found('indicators', (id) => catalog?.indicatorById.get(id)),
       themes: found('themes', (id) => catalog?.themeById.get(id) ?? catalog?.subthemeById.get(id)),
-      releases: upcoming.filter(({ id }) => releaseIds.has(id)),
+      releases: upcoming?.filter(({ id }) => releaseIds.has(id)) ?? [],
       publications: found('publications', (id) =>
         catalog?.publications.find((item) => item.id === id),
       ),

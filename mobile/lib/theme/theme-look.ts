@@ -13,6 +13,6 @@ export function themeLook(
 ): { icon: ThemeIcon; tint: string } {
   return {
     icon: theme && isThemeIcon(theme.icon) ? theme.icon : DEFAULT_THEME_ICON,
-    tint: palette.series[(theme?.order ?? 0) % palette.series.length] ?? palette.accent,
+    tint: palette.series[((theme?.order ?? 1) - 1) % palette.series.length] ?? palette.accent,
   };
 }

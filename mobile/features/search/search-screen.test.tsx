@@ -1,0 +1,19 @@
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { renderInApp } from '../../testing/render';
+import { SearchScreen } from './search-screen';
+
+const type = (query) => fireEvent.changeText(screen.getByRole('searchbox'), query);
+
+test('finds an indicator despite a typo, and opens it', async () => {
+  const { address } = await renderInApp(<SearchScreen />);
+  type('residnet');
+  await userEvent.press(await screen.findByLabelText('Resident population, 2025: 254,300 persons'));
+  expect(address()).toBe('/indicator/residents');
+});
+
+test('with no results, offers the request form filled in', async () => {
+  const { address } = await renderInApp(<SearchScreen />);
+  type('whales');
+  await userEvent.press(await screen.findByRole('link', { name: 'Request this indicator' }));
+  expect(address()).toBe('/settings/request?title=whales');
+});
