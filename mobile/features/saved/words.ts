@@ -1,4 +1,8 @@
+import { formatNumber } from '@miradouro/domain/figures/format';
 import { defineWords } from '@miradouro/domain/language';
+
+const en = (count: number): string => formatNumber(count, 0, 'en');
+const pt = (count: number): string => formatNumber(count, 0, 'pt');
 
 export const words = defineWords({
   en: {
@@ -14,7 +18,7 @@ export const words = defineWords({
     retry: 'Retry',
     syncNow: 'Sync now',
     syncing: 'Syncing…',
-    progress: (done: number, total: number) => `Syncing ${done} of ${total}`,
+    progress: (done: number, total: number) => `Syncing ${en(done)} of ${en(total)}`,
     upToDate: 'Everything is up to date',
     notSynced: 'Some data could not be synced. Try again in a moment.',
     syncsLater: 'You are offline. The app will sync when the network returns.',
@@ -22,9 +26,10 @@ export const words = defineWords({
     done: 'Done',
     remove: 'Remove',
     removed: (name: string) => `Removed “${name}”`,
-    removedMany: (count: number) => `Removed ${count} ${count === 1 ? 'indicator' : 'indicators'}`,
+    removedMany: (count: number) =>
+      `Removed ${en(count)} ${count === 1 ? 'indicator' : 'indicators'}`,
     undo: 'Undo',
-    available: (count: number, total: number) => `${count} of ${total} available offline`,
+    available: (count: number, total: number) => `${en(count)} of ${en(total)} available offline`,
     emptyTitle: 'Nothing saved yet',
     emptyMessage: 'Choose “Save offline” on an indicator to read and export it with no network.',
     saveEverything: 'Save everything',
@@ -35,8 +40,8 @@ export const words = defineWords({
     notSaved: 'Could not save',
     saveTheme: 'Save theme offline',
     themeSaved: 'Theme saved',
-    savingSome: (done: number, total: number) => `Saving ${done} of ${total}`,
-    savedMany: (count: number) => `Saved ${count} ${count === 1 ? 'indicator' : 'indicators'}`,
+    savingSome: (done: number, total: number) => `Saving ${en(done)} of ${en(total)}`,
+    savedMany: (count: number) => `Saved ${en(count)} ${count === 1 ? 'indicator' : 'indicators'}`,
   },
   pt: {
     title: 'Guardados',
@@ -51,7 +56,7 @@ export const words = defineWords({
     retry: 'Repetir',
     syncNow: 'Sincronizar agora',
     syncing: 'A sincronizar…',
-    progress: (done, total) => `A sincronizar ${done} de ${total}`,
+    progress: (done, total) => `A sincronizar ${pt(done)} de ${pt(total)}`,
     upToDate: 'Está tudo atualizado',
     notSynced: 'Não foi possível sincronizar alguns dados. Tente novamente dentro de momentos.',
     syncsLater: 'Está sem ligação. A aplicação sincroniza quando a rede voltar.',
@@ -59,10 +64,10 @@ export const words = defineWords({
     done: 'Concluir',
     remove: 'Remover',
     removed: (name) => `Removeu «${name}»`,
-    removedMany: (count) => `Removeu ${count} ${count === 1 ? 'indicador' : 'indicadores'}`,
+    removedMany: (count) => `Removeu ${pt(count)} ${count === 1 ? 'indicador' : 'indicadores'}`,
     undo: 'Anular',
     available: (count, total) =>
-      `${count} de ${total} ${count === 1 ? 'disponível' : 'disponíveis'} offline`,
+      `${pt(count)} de ${pt(total)} ${count === 1 ? 'disponível' : 'disponíveis'} offline`,
     emptyTitle: 'Ainda não guardou nada',
     emptyMessage: 'Escolha «Guardar offline» num indicador para o consultar e exportar sem rede.',
     saveEverything: 'Guardar tudo',
@@ -73,7 +78,7 @@ export const words = defineWords({
     notSaved: 'Não foi possível guardar',
     saveTheme: 'Guardar tema offline',
     themeSaved: 'Tema guardado',
-    savingSome: (done, total) => `A guardar ${done} de ${total}`,
-    savedMany: (count) => `Guardou ${count} ${count === 1 ? 'indicador' : 'indicadores'}`,
+    savingSome: (done, total) => `A guardar ${pt(done)} de ${pt(total)}`,
+    savedMany: (count) => `Guardou ${pt(count)} ${count === 1 ? 'indicador' : 'indicadores'}`,
   },
 });

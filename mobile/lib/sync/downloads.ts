@@ -7,7 +7,11 @@ import type { FetchSeries } from './fetch-series';
 import { syncStateOf, type Addition, type SavedStore, type SyncState } from './saved-store';
 
 const PARALLEL_DOWNLOADS = 8;
-const REDRAW_INTERVAL = 250;
+
+/** In milliseconds. A longer list costs more to redraw, and its progress moves more slowly. */
+function redrawInterval(remaining: number): number {
+  return 250 + remaining / 2;
+}
 
 export interface Progress {
   done: number;
@@ -82,7 +86,7 @@ export function createDownloads(parts: Parts): Downloads {
       underWay.delete(id);
       done++;
       if (underWay.size === 0) redraw();
-      else cancelRedraw ??= clock.after(REDRAW_INTERVAL, redraw);
+      else cancelRedraw ??= clock.after(redrawInterval(underWay.size), redraw);
     });
     underWay.set(id, finished);
     return finished;
