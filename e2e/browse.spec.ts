@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { expectNoViolations } from './support/accessibility';
 import { listsEveryTheme, switchesToEnglishAtOnce } from './support/browsing';
 import { expect, test } from './support/fixtures';
 
@@ -31,8 +31,7 @@ for (const colorScheme of ['light', 'dark'] as const) {
   test(`browsing meets WCAG 2.2 AA when ${colorScheme}`, async ({ page }) => {
     async function audit(heading: string | RegExp) {
       await expect(page.getByRole('heading', { name: heading, exact: true })).toBeVisible();
-      const tags = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
-      expect((await new AxeBuilder({ page }).withTags(tags).analyze()).violations).toEqual([]);
+      await expectNoViolations(page);
     }
     await page.emulateMedia({ colorScheme });
     await page.goto('/');

@@ -1,12 +1,14 @@
 import { palettes, type Scheme } from '@miradouro/domain/design/tokens';
-import { MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { DefaultTheme, type MD3Theme } from 'react-native-paper';
 
-function fromTokens(base: MD3Theme, scheme: Scheme): MD3Theme {
+// Paper's Babel plugin has no entry for MD3DarkTheme, so naming it would bundle all of Paper.
+function fromTokens(scheme: Scheme): MD3Theme {
   const palette = palettes[scheme];
   return {
-    ...base,
+    ...DefaultTheme,
+    dark: scheme === 'dark',
     colors: {
-      ...base.colors,
+      ...DefaultTheme.colors,
       primary: palette.accent,
       onPrimary: palette.onAccent,
       background: palette.background,
@@ -24,6 +26,6 @@ function fromTokens(base: MD3Theme, scheme: Scheme): MD3Theme {
 }
 
 export const paperThemes: Record<Scheme, MD3Theme> = {
-  dark: fromTokens(MD3DarkTheme, 'dark'),
-  light: fromTokens(MD3LightTheme, 'light'),
+  dark: fromTokens('dark'),
+  light: fromTokens('light'),
 };
