@@ -44,7 +44,7 @@ export function ChangeChart({ label, before, after, decimals }: ChangeChartProps
   const { language } = useViewer();
   const published = new Map(before.map(({ period, value }) => [period, value]));
   const points = fillGaps(after).map(({ period, value }) => ({
-    period: formatPeriod(period, language),
+    period: formatPeriod(period, language).replaceAll(' ', '\u00a0'),
     before: published.get(period) ?? null,
     after: value,
   }));
@@ -65,8 +65,7 @@ export function ChangeChart({ label, before, after, decimals }: ChangeChartProps
   return (
     <LineChart
       responsive
-      width="100%"
-      height={240}
+      style={{ width: '100%', height: '15rem' }}
       data={points}
       // Room for the last label to stand under its own point.
       margin={{ top: 10, right: 36 }}
