@@ -23,6 +23,13 @@ const SUFFIXES = defineWords({
   pt: ['', '\u00a0mil', '\u00a0M', '\u00a0mM', '\u00a0Bi'],
 });
 const SHORTEN_FROM = 10_000;
+/** Each with its inverse, since multiplying is exact and dividing is not. */
+const ROUND_STEPS = [
+  [1, 1],
+  [2, 0.5],
+  [2.5, 0.4],
+  [5, 0.2],
+];
 
 function decimalsOf(number: Big): number {
   return number.toFixed().split('.')[1]?.length ?? 0;
@@ -62,20 +69,15 @@ export function valueTicks(values: readonly number[], options: AxisOptions): Val
   const [low, high] = boundsOf(values, options.fromZero);
   // A step finer than this would be lost in a float of the values' size.
   const finest = Math.max((high - low) / options.maxIntervals, Math.abs(high) * 1e-12);
-  for (let power = Math.max(Math.floor(Math.log10(finest)), -options.decimals); ; power++) {
-    for (const [multiple, inverse] of [
-      [1, 1],
-      [2, 0.5],
-      [5, 0.2],
-    ]) {
+  for (let power = Math.floor(Math.log10(finest)); ; power++) {
+    for (const [multiple, inverse] of ROUND_STEPS) {
+      const step = new Big(`${multiple}e${power}`);
       const stepsTo = (bound: number): Big => new Big(bound).times(`${inverse}e${-power}`);
       const first = stepsTo(low).round(0, low < 0 ? Big.roundUp : Big.roundDown);
       const last = stepsTo(high).round(0, high < 0 ? Big.roundDown : Big.roundUp);
       const intervals = last.minus(first).toNumber();
-      if (intervals > options.maxIntervals) continue;
-      const ticks = range(intervals + 1).map((index) =>
-        first.plus(index).times(`${multiple}e${power}`),
-      );
+      if (intervals > options.maxIntervals || decimalsOf(step) > options.decimals) continue;
+      const ticks = range(intervals + 1).map((index) => first.plus(index).times(step));
       const labels = labelsOf(ticks, options.language);
       return ticks.map((tick, index) => ({
         value: tick.toNumber() + 0,

@@ -1,10 +1,21 @@
 import type { Language } from '../language';
+import { formatNumber } from './format';
 import { periodPhrase, spellPeriod } from './period';
-import { plottedCells, type Cell, type Column, type Presentation, type Row } from './presentation';
-import { statusWords } from './status';
+import { plottedCells, type Cell, type Presentation, type Row } from './presentation';
+import { statusWords, type Status } from './status';
 import { withUnit } from './unit';
 import { referencePeriod } from './views';
 import { figureWords } from './words';
+
+/** A value inside a sentence: "812,440 nights (provisional)". */
+export function figureInWords(
+  { value, status }: { value: number; status: Status },
+  { unit, decimals }: { unit: string; decimals: number },
+  language: Language,
+): string {
+  const figure = withUnit(formatNumber(value, decimals, language), unit);
+  return status === 'final' ? figure : `${figure} (${statusWords[language][status]})`;
+}
 
 /** "812,440 nights", "confidential" or "no value". */
 export function cellInWords(cell: Cell, unit: string, language: Language): string {
@@ -24,7 +35,8 @@ export function markersInWords(cell: Cell, language: Language): string[] {
   ].filter((word) => word !== false);
 }
 
-function speakCell(cell: Cell, { unit }: Column, language: Language): string {
+/** "812,440 nights, provisional". */
+export function speakCell(cell: Cell, unit: string, language: Language): string {
   return [cellInWords(cell, unit, language), ...markersInWords(cell, language)].join(', ');
 }
 
@@ -33,7 +45,7 @@ export function speakPoint(presentation: Presentation, row: Row): string {
   const { language, selection, indicators } = presentation;
   const isOverlay = selection.view === 'years';
   const figures = plottedCells(presentation, row).map(({ cell, column }) => {
-    const figure = speakCell(cell, column, language);
+    const figure = speakCell(cell, column.unit, language);
     if (isOverlay) return `${spellPeriod(cell.period, language)}: ${figure}`;
     return indicators.length > 1 ? `${column.heading}, ${figure}` : figure;
   });
@@ -48,7 +60,9 @@ export function speakRow(presentation: Presentation, row: Row): string {
 
   const [value, ...derived] = row.cells.flatMap((cell, index) => {
     const column = columns[index];
-    return column && (index === 0 || cell.value !== null) ? speakCell(cell, column, language) : [];
+    return column && (index === 0 || cell.value !== null)
+      ? speakCell(cell, column.unit, language)
+      : [];
   });
   const opening = `${spellPeriod(row.key, language)}: ${value}.`;
   if (derived.length === 0) return opening;

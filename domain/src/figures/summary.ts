@@ -1,13 +1,12 @@
 import type { Observation } from '../api/observations';
 import { defineWords, unitOf, type Language } from '../language';
-import { formatNumber, roundTo } from './format';
+import { roundTo } from './format';
 import { headlineOf } from './headline';
 import { formatHeadlineChange } from './headline-change';
 import { PERIODS_PER_YEAR, periodPhrase, periodicityOf, type Periodicity } from './period';
 import type { IndicatorSeries } from './presentation';
 import { untilLatest } from './series';
-import { statusWords } from './status';
-import { withUnit } from './unit';
+import { figureInWords } from './spoken';
 
 const summaryWords = defineWords({
   en: {
@@ -87,9 +86,8 @@ export function summarise({ indicator, series }: IndicatorSeries, language: Lang
   if (!latest) return words.empty;
 
   const inPeriod = ({ period }: Observation): string => periodPhrase('in', period, language);
-  const figure = ({ value, status }: Known): string =>
-    withUnit(formatNumber(value, indicator.decimals, language), unitOf(indicator, language)) +
-    (status === 'final' ? '' : ` (${statusWords[language][status]})`);
+  const format = { unit: unitOf(indicator, language), decimals: indicator.decimals };
+  const figure = (known: Known): string => figureInWords(known, format, language);
 
   if (!isKnown(latest)) {
     const last = observations.filter(isKnown).at(-1);

@@ -1,0 +1,1 @@
+export { Circle, Line, Path, Text } from 'victory-native';
