@@ -33,7 +33,7 @@ it('adds the decimals that a small revision needs to be seen', () => {
   });
 });
 
-it('shows a withdrawn value as no value', () => {
+it('says that a value was withdrawn', () => {
   const cell = { value: null, status: 'final', revisions: [revision(10, 'June')] };
-  expect(revisionHistory(cell, COLUMN, 'en').current).toBe('no value');
+  expect(revisionHistory(cell, COLUMN, 'en').current).toBe('withdrawn');
 });

@@ -17,12 +17,11 @@ export function figureInWords(
   return status === 'final' ? figure : `${figure} (${statusWords[language][status]})`;
 }
 
-/** "812,440 nights", "confidential" or "no value". */
+/** "812,440 nights", "confidential", "withdrawn" or "no value". */
 export function cellInWords(cell: Cell, unit: string, language: Language): string {
   if (cell.value !== null) return withUnit(cell.text, unit);
-  return cell.status === 'confidential'
-    ? statusWords[language].confidential
-    : figureWords[language].noValue;
+  if (cell.status === 'confidential') return statusWords[language].confidential;
+  return figureWords[language][cell.revisions.length > 0 ? 'withdrawn' : 'noValue'];
 }
 
 /** A cell's markers in words: "provisional", "revised". */
