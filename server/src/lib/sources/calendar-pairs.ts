@@ -14,7 +14,7 @@ export interface Dated {
 
 /** The same for every edition of a release, such as each month's consumer prices. */
 export function familyOf(title: string): string {
-  return timelessTitle(title).replace(/[\s|,:–-]+$/, '') || title;
+  return timelessTitle(title).replace(/[\s|,:–-]+(?:year|quarter)?$/i, '') || title;
 }
 
 const daysApart = (a: Dated, b: Dated): number =>

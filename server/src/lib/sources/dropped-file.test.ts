@@ -99,3 +99,11 @@ test('header rows are remembered', async () => {
   expect(next.matches).toMatchObject([{ key: next.series[0].key }]);
   expect(next.series[0].recent).toMatchObject([{ period: '2020-04', value: '130' }]);
 });
+
+test('series are named by what sets them apart', async () => {
+  const file = linesFile('freq,geo\\TIME_PERIOD\t2020', 'A,PT20\t1', 'A,PT30\t2');
+  expect((await previewFile(file)).series).toMatchObject([
+    { title: 'A', name: 'PT20' },
+    { title: 'A', name: 'PT30' },
+  ]);
+});

@@ -11,8 +11,12 @@ export function requireSeries(reading: Reading): SeriesReading {
   return 'series' in reading ? reading : refuse(sayOfSeries((w) => w.isCalendar));
 }
 
+export function joinLabels(labels: string[]): string {
+  return [...new Set(labels)].filter(Boolean).join(' · ');
+}
+
 export function nameOf({ labels, title }: ReadSeries): string {
-  return [...new Set(labels)].join(' · ') || title;
+  return joinLabels(labels) || title;
 }
 
 /** False for a blank. A cell with an unknown sign counts, since it may be a confidential figure. */

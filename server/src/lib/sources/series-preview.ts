@@ -6,7 +6,7 @@ import { timelessTitle } from '../readers/series/titles';
 import { say } from '../readers/words';
 import type { Match, ReadChoices } from './choices';
 import { matchTargets, type MatchTarget } from './match-targets';
-import { hasFigure, nameOf } from './series-content';
+import { hasFigure, joinLabels, nameOf } from './series-content';
 import { sayOfSeries } from './words';
 
 const MOST_SERIES_LISTED = 50_000;
@@ -55,16 +55,26 @@ export function unclearSheetsOf({ unclearSheets }: SeriesReading): UnclearSheet[
   });
 }
 
-function listed(series: ReadSeries, unknownSigns: string[]): ListedSeries {
-  const { key, title, unit = '', periodicity } = series;
+/** By title, the headings that all the series of that table have. */
+function sharedLabels(series: ReadSeries[]): Map<string, string[]> {
+  const shared = new Map<string, string[]>();
+  for (const { title, labels } of series)
+    shared.set(title, shared.get(title)?.filter((label) => labels.includes(label)) ?? labels);
+  return shared;
+}
+
+/** A series is named by what sets it apart, and its other headings join the title. */
+function listed(series: ReadSeries, unknownSigns: string[], shared: string[] = []): ListedSeries {
+  const { key, title, labels, unit = '', periodicity } = series;
+  const own = labels.filter((label) => !shared.includes(label));
   const figures = series.observations.filter(hasFigure);
   const flags = [
     ...new Set(figures.filter(({ status }) => status === null).map(({ flag }) => flag)),
   ];
   return {
     key,
-    title,
-    name: nameOf(series),
+    title: own.length > 0 ? joinLabels([title, ...shared]) : title,
+    name: joinLabels(own) || nameOf(series),
     unit,
     periodicity,
     figureCount: figures.length,
@@ -89,9 +99,10 @@ export async function previewSeries(
     ({ key }, index) => index < MOST_SERIES_LISTED || matchedKeys.has(key),
   );
   const shownKeys = new Set(shown.map(({ key }) => key));
+  const shared = sharedLabels(shown);
   const preview: SeriesPreview = {
     ...given,
-    series: shown.map((series) => listed(series, reading.unknownSigns)),
+    series: shown.map((series) => listed(series, reading.unknownSigns, shared.get(series.title))),
     stillUnclear: reading.unclearSheets.map(({ sheet }) => sheet),
     notices: reading.notices.filter(({ message }) => message.en !== say((w) => w.unclearLayout).en),
     matches: [],

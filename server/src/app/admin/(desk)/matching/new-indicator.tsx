@@ -31,7 +31,7 @@ export function NewIndicator({ series, places, typed, onChoose }: NewIndicatorPr
     SUGGESTED.decimals,
     Math.max(0, ...recent.map(({ value }) => value?.split('.')[1]?.length ?? 0)),
   );
-  const suggested = { namePt: title || name, nameEn: '', unit, unitEn: '', periodicity, decimals };
+  const suggested = { namePt: name, nameEn: '', unit, unitEn: '', periodicity, decimals };
   const code = foldText(suggested.namePt)
     .match(/[a-z]{3,}/g)
     ?.slice(0, SUGGESTED.codeWords)

@@ -1,5 +1,6 @@
 import { Link2, MousePointerClick } from 'lucide-react';
 import { useMemo, useRef, useState, type ReactNode } from 'react';
+import { toast } from 'sonner';
 import { Form } from '../../../../components/form/form';
 import { useUnloadWarning } from '../../../../components/form/unsaved';
 import { Card } from '../../../../components/ui/card';
@@ -50,6 +51,7 @@ export function SeriesMatcher({
   const [reading, setReading] = useState({ busy: false, problems: [] as string[] });
   const [edited, setEdited] = useState<SeriesPick[]>();
   const [choosing, setChoosing] = useState<ListedSeries>();
+  const finish = useRef<HTMLDivElement>(null);
   const latestChoices = useRef(choices);
   useUnloadWarning(edited !== undefined);
 
@@ -82,6 +84,13 @@ export function SeriesMatcher({
       { key, target, power: 0 },
     ]);
     setChoosing(undefined);
+    const showPicks = (): void => finish.current?.scrollIntoView({ block: 'center' });
+    // Far down the list, nothing else would show where to go on.
+    if (window.scrollY > 0)
+      toast.success(words.chosen, {
+        id: 'picked',
+        action: { label: words.goOn, onClick: showPicks },
+      });
   }
 
   return (
@@ -135,7 +144,7 @@ export function SeriesMatcher({
                 );
               })}
             </Rows>
-            <div hidden={picks.length === 0} className="border-t border-hairline p-4">
+            <div ref={finish} hidden={picks.length === 0} className="border-t border-hairline p-4">
               <Form {...form} values={{ selection: selectionOf(picks, choices) }}>
                 <Signs choices={choices} unknown={unknownSigns} onChange={reread} />
                 {children}

@@ -10,6 +10,7 @@ export const matchingWords = defineWords({
     unnamed: 'Series with no heading',
     choose: 'Choose',
     chosen: 'Chosen',
+    goOn: 'See the chosen series',
     picked: 'Chosen series',
     nonePicked: 'No series chosen yet',
     nonePickedHint:
@@ -73,6 +74,7 @@ export const matchingWords = defineWords({
     unnamed: 'Série sem cabeçalho',
     choose: 'Escolher',
     chosen: 'Escolhida',
+    goOn: 'Ver as séries escolhidas',
     picked: 'Séries escolhidas',
     nonePicked: 'Ainda não escolheu nenhuma série',
     nonePickedHint:
