@@ -5,7 +5,7 @@ import { createManualClock } from '../dev/testing/manual-clock';
 import { registrationSchema } from '../domain/src/api/alerts';
 import { catalogSchema } from '../domain/src/api/catalog';
 import { DEVICE_HEADER } from '../domain/src/api/fields';
-import { seriesSchema } from '../domain/src/api/observations';
+import { seriesBatchSchema, seriesSchema } from '../domain/src/api/observations';
 import { problemSchema } from '../domain/src/api/problem';
 import { releaseListSchema } from '../domain/src/api/releases';
 import { receiptSchema } from '../domain/src/api/requests';
@@ -54,6 +54,21 @@ for (const [name, test] of Object.entries({ 'real server': realServer, 'stand-in
       expect((await request.get(`${url}all`, { headers })).status()).toBe(304);
       const recent = await read(seriesSchema, request.get(`${url}5y`, { headers }));
       expect(recent.observations).toEqual(observations.slice(-5));
+    });
+
+    test('gives several series at once, as their own addresses do', async ({ request }) => {
+      const { indicators } = await read(catalogSchema, request.get('/api/catalog'));
+      const ids = indicators.slice(0, 3).map(({ id }) => id);
+      const { items } = await read(
+        seriesBatchSchema,
+        request.get(`/api/observations?ids=${ids},no-such-code`),
+      );
+      expect(items.map(({ series }) => series.indicatorId)).toEqual(ids);
+      for (const item of items) {
+        const reply = await request.get(`/api/indicators/${item.series.indicatorId}/observations`);
+        expect(item).toEqual({ etag: reply.headers().etag, series: await reply.json() });
+      }
+      expect((await request.get(`/api/observations?ids=${'a,'.repeat(50)}a`)).status()).toBe(400);
     });
 
     test('gives one reference for each localId, and registers a device', async ({ request }) => {

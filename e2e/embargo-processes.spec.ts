@@ -10,6 +10,7 @@ const PUBLIC_READS = [
   '/catalog',
   '/releases',
   '/indicators/nights/observations',
+  '/observations?ids=nights,guests',
   '/indicators/guests/observations',
 ];
 

@@ -19,6 +19,7 @@ const RIGHT = {
   since: '1',
   after: '1',
   range: '5y',
+  ids: 'nights,unknown',
   themes: 'tourism',
   lang: 'en',
   title: 'Bananas',

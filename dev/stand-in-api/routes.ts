@@ -1,7 +1,13 @@
 import { deviceSchema, type Announcement, type Device } from '@miradouro/domain/api/alerts';
-import { catalogQuery, feedQuery, observationsQuery } from '@miradouro/domain/api/parameters';
+import type { TaggedSeries } from '@miradouro/domain/api/observations';
+import {
+  batchQuery,
+  catalogQuery,
+  feedQuery,
+  observationsQuery,
+} from '@miradouro/domain/api/parameters';
 import { indicatorRequestSchema, type IndicatorRequest } from '@miradouro/domain/api/requests';
-import { cutRange } from '@miradouro/domain/figures/series';
+import { cutRange, type Range } from '@miradouro/domain/figures/series';
 import { textOf } from '@miradouro/domain/language';
 import { z } from 'zod';
 import { catalogOf, FIXTURE_RELEASES, type PublishedSeries } from './fixtures';
@@ -52,16 +58,27 @@ const catalog: Route = ({ version, series }, { query }) =>
     ? NOT_MODIFIED
     : json(catalogOf(String(version), [...series.values()]));
 
+function tagged({ id, lastUpdated, observations }: PublishedSeries, range: Range): TaggedSeries {
+  const inRange = cutRange(observations, range);
+  return {
+    etag: `"${range}-${lastUpdated}"`,
+    series: { indicatorId: id, lastUpdated, observations: inRange, revisions: [] },
+  };
+}
+
 const observations: Route = (records, { query, headers }, id) => {
   const { range } = observationsQuery.parse(query);
-  const series = records.series.get(id);
-  if (!series) return problem(404, 'No indicator has this code.');
-  if (series.retired) return problem(410, 'This indicator was retired.');
-  const { lastUpdated } = series;
-  const etag = `"${range}-${lastUpdated}"`;
-  if (headers['if-none-match'] === etag) return NOT_MODIFIED;
-  const inRange = cutRange(series.observations, range);
-  return json({ indicatorId: id, lastUpdated, observations: inRange, revisions: [] }, { etag });
+  const published = records.series.get(id);
+  if (!published) return problem(404, 'No indicator has this code.');
+  if (published.retired) return problem(410, 'This indicator was retired.');
+  const { etag, series } = tagged(published, range);
+  return headers['if-none-match'] === etag ? NOT_MODIFIED : json(series, { etag });
+};
+
+const batch: Route = ({ series }, { query }) => {
+  const ids = batchQuery.parse(query).ids.split(',');
+  const known = ids.flatMap((id) => series.get(id) ?? []).filter(({ retired }) => !retired);
+  return json({ items: known.map((published) => tagged(published, 'all')) });
 };
 
 const releases: Route = ({ version }) =>
@@ -111,6 +128,7 @@ const missedAlerts: Route = ({ devices, announcements, version }, { query, heade
 const ROUTES: [RegExp, Route][] = [
   [/^GET \/catalog$/, catalog],
   [/^GET \/indicators\/([^/]+)\/observations$/, observations],
+  [/^GET \/observations$/, batch],
   [/^GET \/releases$/, releases],
   [/^GET \/calendar\.ics$/, feed],
   [/^POST \/requests$/, takeRequest],

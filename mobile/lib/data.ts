@@ -11,6 +11,7 @@ import { openCatalogStore, type CatalogStore } from './sync/catalog-store';
 import { createCatalogSync } from './sync/catalog-sync';
 import { createConnection, type NetworkState } from './sync/connection';
 import { createDownloads } from './sync/downloads';
+import { createBatchFetcher } from './sync/fetch-ahead';
 import { createSeriesFetcher, type FetchSeries } from './sync/fetch-series';
 import { openRequestQueue, REQUEST_PREFIX } from './sync/request-queue';
 import { openSavedStore, SAVED_PREFIX } from './sync/saved-store';
@@ -91,6 +92,7 @@ export async function openData(dependencies: Dependencies): Promise<Data> {
   const maySendUsage = (): boolean => connection.isOnline() && !heldForWifi.getState();
   const catalogSync = createCatalogSync(connection, published, clock);
   const fetchSeries = createSeriesFetcher(api, published, catalogSync, clock);
+  const fetchAhead = createBatchFetcher(connection, published, clock);
   const parts: SyncParts = {
     connection,
     published,
@@ -99,7 +101,7 @@ export async function openData(dependencies: Dependencies): Promise<Data> {
     requests,
     heldForWifi,
     changes: createChangeStream(dependencies, deviceId),
-    downloads: createDownloads({ saved, published, connection, fetchSeries, clock }),
+    downloads: createDownloads({ saved, published, connection, fetchSeries, fetchAhead, clock }),
     usage: createUsageCounter(api, values, clock, maySendUsage),
   };
 

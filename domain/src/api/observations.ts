@@ -31,3 +31,12 @@ export const seriesSchema = z.object({
   revisions: z.array(revisionSchema),
 });
 export type Series = z.infer<typeof seriesSchema>;
+
+const taggedSeriesSchema = z.object({
+  /** The ETag that this series has at its own address. */
+  etag: z.string(),
+  series: seriesSchema,
+});
+export type TaggedSeries = z.infer<typeof taggedSeriesSchema>;
+
+export const seriesBatchSchema = z.object({ items: z.array(taggedSeriesSchema) });

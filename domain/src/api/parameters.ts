@@ -19,6 +19,17 @@ export const observationsQuery = versionQuery.extend({
   range: z.enum(RANGES).default('all').describe("Counts back from the series' last period."),
 });
 
+export const BATCH_LIMIT = 50;
+
+export const batchQuery = versionQuery.extend({
+  ids: z
+    .string()
+    .refine((ids) => ids.split(',').length <= BATCH_LIMIT, `Give up to ${BATCH_LIMIT} codes.`)
+    .describe(
+      `Up to ${BATCH_LIMIT} indicator codes, separated by commas. Unknown and retired ones are left out.`,
+    ),
+});
+
 export const feedQuery = z.object({
   themes: z.string().describe('Theme codes, separated by commas. Unknown ones are left out.'),
   lang: z.enum(LANGUAGES).default('pt'),

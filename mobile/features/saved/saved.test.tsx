@@ -5,13 +5,17 @@ import { SaveButton } from './save-button';
 import { SaveThemeButton } from './save-theme-button';
 import { SavedScreen } from './saved-screen';
 
+// The list draws more rows on a timer of its own, which would fire outside `act`.
+jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick', 'queueMicrotask'] });
+
 async function press(device, name) {
-  fireEvent.press(screen.getByRole('button', { name }));
+  await act(async () => fireEvent.press(screen.getByRole('button', { name })));
   await act(() => device.clock.advance());
 }
 
 it('saves everything with progress, and offers Retry after three failures', async () => {
   const { device } = await renderInApp(<SavedScreen />);
+  device.server.inject({ status: 503 }, { path: '/observations', times: 1 });
   device.server.inject({ status: 503 }, { path: '/births', times: 3 });
   await press(device, 'Save everything');
   await act(() => device.clock.advance(1000));

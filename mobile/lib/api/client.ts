@@ -6,7 +6,11 @@ import {
 } from '@miradouro/domain/api/alerts';
 import { catalogSchema, type Catalog } from '@miradouro/domain/api/catalog';
 import { DEVICE_HEADER } from '@miradouro/domain/api/fields';
-import { seriesSchema, type Series } from '@miradouro/domain/api/observations';
+import {
+  seriesBatchSchema,
+  seriesSchema,
+  type TaggedSeries,
+} from '@miradouro/domain/api/observations';
 import { releaseListSchema, type ReleaseList } from '@miradouro/domain/api/releases';
 import {
   receiptSchema,
@@ -34,7 +38,8 @@ export interface Api {
   series: (
     query: { id: string; v: string; etag?: string },
     options?: CallOptions,
-  ) => Promise<{ series: Series; etag: string } | null>;
+  ) => Promise<TaggedSeries | null>;
+  seriesBatch: (ids: string[], v: string, options?: CallOptions) => Promise<TaggedSeries[]>;
   releases: (v: string, options?: CallOptions) => Promise<ReleaseList>;
   /** Gives the request's reference. */
   sendRequest: (request: IndicatorRequest) => Promise<string>;
@@ -71,6 +76,10 @@ export function createApi(http: Http, deviceId: () => string): Api {
         ...options,
       });
       return data && { series: data, etag: String(headers.etag ?? '') };
+    },
+    seriesBatch: async (ids, v, options) => {
+      const config = { url: '/observations', params: { ids: ids.join(), v }, ...options };
+      return (await call(seriesBatchSchema, config)).items;
     },
     releases: (v, options) =>
       call(releaseListSchema, { url: '/releases', params: { v }, ...options }),

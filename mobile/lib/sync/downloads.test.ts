@@ -118,6 +118,44 @@ describe('a saved indicator', () => {
   });
 });
 
+describe('several indicators', () => {
+  const IDS = ['residents', 'births', 'nights'];
+
+  async function saveAll(fault?) {
+    const device = new SimulatedDevice();
+    const data = await device.launch();
+    if (fault) device.server.inject(fault, { ...SERIES, times: 1 });
+    const saving = data.downloads.save(IDS);
+    await device.clock.advance();
+    const calls = () => device.server.calls.filter(({ path }) => path.endsWith(SERIES.path));
+    return { device, data, saving, calls };
+  }
+
+  it('arrive in one call, each with the ETag of its own address', async () => {
+    const { data, saving, calls } = await saveAll();
+    expect([await saving, calls().length]).toEqual([true, 1]);
+    expect(savedFigures(data, 'births')).toEqual(ORIGINAL);
+    const { etag } = data.saved.get('births').copy;
+    expect(await data.api.series({ id: 'births', v: '0', etag })).toBeNull();
+  });
+
+  it('are fetched one by one when that call fails', async () => {
+    const { saving, calls } = await saveAll({ status: 500 });
+    expect([await saving, calls().length]).toEqual([true, 4]);
+  });
+
+  it('follow a publication and a removal that overtake that call', async () => {
+    const { device, data, saving } = await saveAll({ delay: 5000 });
+    device.server.publish('births', { observations: EXTENDED });
+    await device.announce();
+    await data.saved.remove(['nights']);
+    await device.clock.advance(5000);
+    expect(await saving).toBe(true);
+    expect(savedFigures(data, 'births')).toEqual(EXTENDED);
+    expect(device.disk.has('saved/nights')).toBe(false);
+  });
+});
+
 describe('on a full disk', () => {
   it('nothing new is called saved, and the earlier copy stays', async () => {
     const { device, data, server } = await deviceWithBirths();

@@ -3,10 +3,15 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Clock } from '../clock';
 import type { CatalogStore } from './catalog-store';
 import type { Connection } from './connection';
+import type { FetchAhead } from './fetch-ahead';
 import type { FetchSeries } from './fetch-series';
 import { syncStateOf, type Addition, type SavedStore, type SyncState } from './saved-store';
+import type { SeriesCopy } from './series-copy';
 
 const PARALLEL_DOWNLOADS = 8;
+
+/** The catalog already vouches for current copies, so a long list is checked a part at a time. */
+const RECHECKS = 24;
 
 /** In milliseconds. A longer list costs more to redraw, and its progress moves more slowly. */
 function redrawInterval(remaining: number): number {
@@ -27,7 +32,7 @@ export interface Downloads {
   keep: (additions: Addition[]) => Promise<boolean>;
   /** Fetches those that are pending, stale or failed. */
   update: (ids: string[]) => Promise<boolean>;
-  /** Also asks the server about those that seem current. */
+  /** Also asks the server about those that seem current, the longest unchecked first. */
   revalidate: (ids: string[]) => Promise<boolean>;
 }
 
@@ -36,11 +41,12 @@ interface Parts {
   published: CatalogStore;
   connection: Connection;
   fetchSeries: FetchSeries;
+  fetchAhead: FetchAhead;
   clock: Clock;
 }
 
 export function createDownloads(parts: Parts): Downloads {
-  const { saved, published, connection, fetchSeries, clock } = parts;
+  const { saved, published, connection, fetchSeries, fetchAhead, clock } = parts;
   const progress = createStore<Progress | null>(() => null);
   const limit = pLimit(PARALLEL_DOWNLOADS);
   const underWay = new Map<string, Promise<void>>();
@@ -65,12 +71,13 @@ export function createDownloads(parts: Parts): Downloads {
     return state === 'pending' || state === 'stale' || state === 'failed';
   }
 
-  async function download(id: string): Promise<void> {
+  async function download(id: string, batch?: Promise<SeriesCopy[]>): Promise<void> {
+    const early = (await batch)?.find(({ series }) => series.indicatorId === id);
     const entry = saved.get(id);
     // Offline, it waits for the sync that follows reconnection, and uses up no attempts.
-    if (entry && connection.isOnline() && stateOf(id) !== 'retired') {
+    if (entry && (early || connection.isOnline()) && stateOf(id) !== 'retired') {
       try {
-        await saved.setCopy(id, await fetchSeries(id, entry.copy));
+        await saved.setCopy(id, early ?? (await fetchSeries(id, entry.copy)));
         // A newer catalog may have arrived during the write.
         if (stateOf(id) === 'stale') await download(id);
       } catch {
@@ -80,9 +87,9 @@ export function createDownloads(parts: Parts): Downloads {
     if (stateOf(id) === 'retired' && saved.get(id)?.copy) await saved.setCopy(id, null);
   }
 
-  function enqueue(id: string): Promise<void> {
+  function enqueue(id: string, batch?: Promise<SeriesCopy[]>): Promise<void> {
     if (saved.get(id)?.failure === 'download') saved.setFailure(id, undefined);
-    const finished = limit(download, id).then(() => {
+    const finished = limit(download, id, batch).then(() => {
       underWay.delete(id);
       done++;
       if (underWay.size === 0) redraw();
@@ -92,18 +99,30 @@ export function createDownloads(parts: Parts): Downloads {
     return finished;
   }
 
-  async function revalidate(ids: string[]): Promise<boolean> {
+  async function downloadAll(ids: string[]): Promise<boolean> {
     if (ids.length === 0) return true;
-    const downloads = ids.map((id) => underWay.get(id) ?? enqueue(id));
+    const batches = fetchAhead(ids.filter((id) => !underWay.has(id) && isOutdated(id)));
+    const downloads = ids.map((id) => underWay.get(id) ?? enqueue(id, batches.get(id)));
     redraw();
     await Promise.all(downloads);
     return !ids.some(isOutdated);
   }
 
+  function needsWork(id: string): boolean {
+    return isOutdated(id) || (stateOf(id) === 'retired' && Boolean(saved.get(id)?.copy));
+  }
+
   function update(ids: string[]): Promise<boolean> {
-    const mustBeErased = (id: string): boolean =>
-      stateOf(id) === 'retired' && Boolean(saved.get(id)?.copy);
-    return revalidate(ids.filter((id) => isOutdated(id) || mustBeErased(id)));
+    return downloadAll(ids.filter(needsWork));
+  }
+
+  function revalidate(ids: string[]): Promise<boolean> {
+    const rechecks = ids
+      .filter((id) => stateOf(id) === 'synced')
+      .map((id) => ({ id, time: Date.parse(saved.get(id)?.copy?.lastSyncedAt ?? '') }))
+      .sort((one, other) => one.time - other.time)
+      .slice(0, RECHECKS);
+    return downloadAll([...ids.filter(needsWork), ...rechecks.map(({ id }) => id)]);
   }
 
   async function keep(additions: Addition[]): Promise<boolean> {

@@ -5,7 +5,7 @@ import { packSeries } from '../storage/packed-series';
 import type { CatalogStore } from './catalog-store';
 import { ATTEMPTS, type CatalogSync } from './catalog-sync';
 import type { CatalogView } from './catalog-view';
-import { isBehind, measureSchema, type SeriesCopy } from './series-copy';
+import { isBehind, pairedCopy, type SeriesCopy } from './series-copy';
 
 const GONE = 410;
 
@@ -40,11 +40,8 @@ export function createSeriesFetcher(
     if (!listed || isBehind(listed, fetched.series)) {
       await updateCatalog(Date.parse(fetched.series.lastUpdated));
     }
-    const indicator = catalog()?.indicatorById.get(id);
-    if (indicator?.lastUpdated === fetched.series.lastUpdated) {
-      const lastSyncedAt = clock.now().toISOString();
-      return { ...fetched, measure: measureSchema.parse(indicator), lastSyncedAt };
-    }
+    const copy = pairedCopy(fetched, catalog(), clock.now());
+    if (copy) return copy;
     // A publication overtook this call.
     if (catalog() !== catalogAtStart) return fetchSeries(id, held, signal);
     throw new Error(`The figures of ${id} are not those that the catalog announces.`);

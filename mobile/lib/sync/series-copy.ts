@@ -4,6 +4,7 @@ import type { Series } from '@miradouro/domain/api/observations';
 import { headlineOf } from '@miradouro/domain/figures/headline';
 import { z } from 'zod';
 import { packedSeriesSchema, unpackSeries, type PackedSeries } from '../storage/packed-series';
+import type { CatalogView } from './catalog-view';
 
 /** What gives the numbers their meaning. A later catalog may state another unit. */
 export const measureSchema = indicatorSchema.pick({
@@ -20,6 +21,17 @@ export const seriesCopySchema = z.object({
   series: packedSeriesSchema,
 });
 export type SeriesCopy = z.infer<typeof seriesCopySchema>;
+
+/** Null unless the series is of the very edition that the catalog describes. */
+export function pairedCopy(
+  { etag, series }: Pick<SeriesCopy, 'etag' | 'series'>,
+  catalog: CatalogView | null,
+  now: Date,
+): SeriesCopy | null {
+  const indicator = catalog?.indicatorById.get(series.indicatorId);
+  if (indicator?.lastUpdated !== series.lastUpdated) return null;
+  return { etag, series, measure: measureSchema.parse(indicator), lastSyncedAt: now.toISOString() };
+}
 
 type Dated = Pick<Series, 'lastUpdated'>;
 

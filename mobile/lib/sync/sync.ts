@@ -24,7 +24,7 @@ export interface SyncParts {
 /** What the user asks for goes out on any network, and gives false as soon as it finds none. */
 export interface Sync {
   refresh: () => Promise<boolean>;
-  /** A refresh that also checks each saved indicator with the server. */
+  /** A refresh that also checks saved indicators with the server. */
   syncNow: () => Promise<boolean>;
   /** Syncs now and whenever there is cause, until the function that it returns is called. */
   start: () => () => void;

@@ -3,7 +3,7 @@ import { readQuery } from '../lib/http/input';
 import { openApiDocument } from '../lib/http/openapi';
 import { prepareJson, type PreparedReply } from '../lib/http/prepared-reply';
 import { feedReply } from '../lib/public/calendar-feed';
-import { catalogReply, releasesReply, seriesReply } from '../lib/public/replies';
+import { batchReply, catalogReply, releasesReply, seriesReply } from '../lib/public/replies';
 import { publicStore } from '../lib/public/store';
 
 /** Gives null when the caller says that it holds the present version. */
@@ -26,6 +26,11 @@ export const PUBLIC_READS: Record<string, PublicRead> = {
   async getObservations(call) {
     const { range, v } = readQuery(call, parameters.observationsQuery);
     return seriesReply(await publicStore().current(v), call.id, range);
+  },
+
+  async getObservationsBatch(call) {
+    const { ids, v } = readQuery(call, parameters.batchQuery);
+    return batchReply(await publicStore().current(v), ids.split(','));
   },
 
   async getReleases(call) {

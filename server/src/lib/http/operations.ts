@@ -1,7 +1,7 @@
 import { changeSchema, deviceSchema, registrationSchema } from '@miradouro/domain/api/alerts';
 import { catalogSchema } from '@miradouro/domain/api/catalog';
 import { catalogVersionSchema } from '@miradouro/domain/api/fields';
-import { seriesSchema } from '@miradouro/domain/api/observations';
+import { seriesBatchSchema, seriesSchema } from '@miradouro/domain/api/observations';
 import * as parameters from '@miradouro/domain/api/parameters';
 import { releaseListSchema } from '@miradouro/domain/api/releases';
 import {
@@ -49,6 +49,15 @@ export const OPERATIONS: Operation[] = [
     parameters: { path: parameters.indicatorPath, query: parameters.observationsQuery },
     reply: seriesSchema,
     otherStatuses: [304, 400, 404, 410, 503],
+  },
+  {
+    id: 'getObservationsBatch',
+    method: 'GET',
+    path: '/observations',
+    summary: 'The whole series of several indicators',
+    parameters: { query: parameters.batchQuery },
+    reply: seriesBatchSchema,
+    otherStatuses: [304, 400, 503],
   },
   {
     id: 'getReleases',

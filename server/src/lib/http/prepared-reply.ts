@@ -30,12 +30,16 @@ export function publicCacheHeaders(): Record<string, string> {
   };
 }
 
+export function etagOf(tag: string): string {
+  return `W/${tag}`;
+}
+
 export function replyHead(
   { tag, type }: PreparedReply,
   heldTags: string | null | undefined,
 ): { status: number; headers: Record<string, string> } {
   const headers = publicCacheHeaders();
-  headers.ETag = `W/${tag}`;
+  headers.ETag = etagOf(tag);
   if (heldTags?.includes(tag)) return { status: 304, headers };
   headers['Content-Type'] = type;
   return { status: 200, headers };

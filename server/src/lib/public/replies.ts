@@ -1,10 +1,10 @@
-import type { Series } from '@miradouro/domain/api/observations';
+import type { Series, TaggedSeries } from '@miradouro/domain/api/observations';
 import type { ReleaseList } from '@miradouro/domain/api/releases';
 import { cutRange, type Range } from '@miradouro/domain/figures/series';
 import { pool } from '../db/pool';
 import { promptly } from '../db/promptly';
 import { readSeries } from '../db/series';
-import { prepareJson, type PreparedReply } from '../http/prepared-reply';
+import { etagOf, prepareJson, type PreparedReply } from '../http/prepared-reply';
 import { HttpProblem } from '../http/problem';
 import type { Snapshot } from './snapshot';
 
@@ -22,6 +22,19 @@ export function seriesReply(snapshot: Snapshot, id: string, range: Range): Promi
     const series = await promptly(() => readSeries(pool(), id));
     const observations = cutRange(series.observations, range);
     return prepareJson({ ...series, observations } satisfies Series);
+  });
+}
+
+export function batchReply(snapshot: Snapshot, ids: string[]): Promise<PreparedReply> {
+  const known = [...new Set(ids)].filter((id) => snapshot.indicators.has(id));
+  return snapshot.reply(`batch ${known.join()}`, async () => {
+    const items: TaggedSeries[] = [];
+    // In turn, so that one caller takes one database connection.
+    for (const id of known) {
+      const { tag, bytes } = await seriesReply(snapshot, id, 'all');
+      items.push({ etag: etagOf(tag), series: JSON.parse(bytes.toString()) as Series });
+    }
+    return prepareJson({ items });
   });
 }
 
