@@ -15,12 +15,25 @@ describe('the printed report', () => {
 
   test('gives each page a header, the legend and the source, and loses no row', () => {
     const pages = html.split('<section>').slice(1);
-    expect(pages.map((page) => page.match(/scope="row"/g).length)).toEqual([20, 40, 40]);
+    expect(pages.map((page) => page.match(/scope="row"/g).length)).toEqual([21, 41, 38]);
+    expect(pages[2]).toContain('<h2>Resident population · persons</h2>');
     for (const page of pages) {
       expect(page).toContain('<thead>');
       expect(page).toContain('p\u00a0provisional');
       expect(page).toContain('Source: Census · Island Statistics · CC BY 4.0');
     }
+  });
+
+  test('puts fewer rows under a long title, and none when the definition fills the page', () => {
+    const rowsByPage = (facts) =>
+      printedReport(reportOf(sourceOf('2015-01', values, facts)))
+        .split('<section>')
+        .slice(1)
+        .map((page) => page.split('scope="row"').length - 1);
+    expect(rowsByPage({ nameEn: 'Young people not in work or study '.repeat(4) })).toEqual([
+      19, 40, 1,
+    ]);
+    expect(rowsByPage({ definitionEn: 'People who live here. '.repeat(150) })).toEqual([0, 41, 19]);
   });
 
   test('holds its chart, and loads nothing', () => {

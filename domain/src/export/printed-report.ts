@@ -1,7 +1,6 @@
-import { range } from 'd3-array';
 import { formatDate } from '../dates';
-import { rowsForReading, type Row } from '../figures/presentation';
 import { markup } from '../markup';
+import { paginate, PRINTED_CHART, runningTitle } from './page-breaks';
 import { reportName, viewLine, type Report } from './report';
 import { reportDocument } from './report-document';
 import {
@@ -16,9 +15,6 @@ import { exportWords } from './words';
 /** A4, in points. */
 export const PAPER = { width: 595, height: 842, margin: 45 };
 
-const ROWS_UNDER_CHART = 20;
-const ROWS_PER_PAGE = 40;
-
 const STYLE = markup`<style>
   @page { size: A4; margin: ${PAPER.margin}pt;
     @bottom-right { content: counter(page) " / " counter(pages); font: 8pt sans-serif } }
@@ -30,22 +26,15 @@ const STYLE = markup`<style>
   thead th { border-bottom-color: var(--muted) }
 </style>`;
 
-// iOS does not repeat a table's header on later pages, so each page gets a table of its own.
-function paginate(rows: readonly Row[]): Row[][] {
-  const starts = range(ROWS_UNDER_CHART, rows.length, ROWS_PER_PAGE);
-  return [
-    rows.slice(0, ROWS_UNDER_CHART),
-    ...starts.map((start) => rows.slice(start, start + ROWS_PER_PAGE)),
-  ];
-}
-
 /** The HTML that becomes the PDF. */
 export function printedReport(report: Report): string {
   const { presentation, today } = report;
   const { language } = presentation;
-  const pages = paginate(rowsForReading(presentation)).map(
-    (rows) => markup`<section>${tableSection(presentation, rows)}${notesSection(report)}</section>`,
-  );
+  const pages = paginate(report).map((rows, page) => {
+    const title = page > 0 && markup`<h2>${runningTitle(presentation)}</h2>`;
+    const table = rows.length > 0 && tableSection(presentation, rows);
+    return markup`<section>${title}${table}${notesSection(report)}</section>`;
+  });
   return reportDocument({
     language,
     // A browser offers the title as the name of the saved file.
@@ -57,7 +46,7 @@ export function printedReport(report: Report): string {
         <p>${viewLine(presentation)} · ${exportWords[language].accessed}: ${formatDate(today, language)}</p>
       </header>
       ${factsSection(report)}
-      ${chartSection(presentation, { width: 672, height: 230, fontSize: 11 })}
+      ${chartSection(presentation, PRINTED_CHART)}
       ${pages}`,
   });
 }
