@@ -5,8 +5,8 @@ export const TABLE_INSET = 12;
 const COLUMN_GAP = 12;
 /** Those of the text variants that the table uses. */
 const [CELL_SIZE, HEADING_SIZE, MARKER_SIZE] = [13, 12, 11];
-/** A longer heading wraps. */
-const LONGEST_HEADING = 104;
+/** A longer heading wraps, to about this many lines at most. */
+const [LONGEST_HEADING, HEADING_LINES] = [76, 4];
 
 interface ColumnRoom {
   width: number;
@@ -36,11 +36,15 @@ export function layoutTable(
 ): TableLayout {
   const widest = (texts: string[], size: number): number =>
     Math.max(0, ...texts.map((text) => textWidth(text, size * textScale)));
-  const roomFor = (heading: string, texts: string[]): number =>
-    Math.max(
-      widest(texts, CELL_SIZE),
-      Math.min(widest([heading], HEADING_SIZE), LONGEST_HEADING * textScale),
+  const roomFor = (heading: string, texts: string[]): number => {
+    const whole = widest([heading], HEADING_SIZE);
+    const wrapped = Math.max(
+      LONGEST_HEADING * textScale,
+      whole / HEADING_LINES,
+      widest(heading.split(' '), HEADING_SIZE),
     );
+    return Math.max(widest(texts, CELL_SIZE), Math.min(whole, wrapped));
+  };
 
   const needs = columns.map(({ heading }, index) => {
     const cells = rows.flatMap((row) => row.cells[index] ?? []);

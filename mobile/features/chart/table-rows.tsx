@@ -34,7 +34,7 @@ export function HeadingRow({ presentation, layout }: TablePartProps): ReactNode 
         <Text
           key={index}
           {...heading}
-          style={[styles.number, styles.heading, { width, paddingRight: gutter }]}
+          style={[styles.number, styles.heading, styles.inset, { width, paddingRight: gutter }]}
         >
           {presentation.columns[index]?.heading}
         </Text>
@@ -141,6 +141,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: TABLE_INSET },
   headings: { alignItems: 'flex-end', paddingVertical: 10 },
   heading: { fontFamily: FONTS.semibold },
+  inset: { paddingLeft: TABLE_INSET },
   ruled: { minHeight: sizes.touchTarget, borderTopWidth: 1 },
   number: { textAlign: 'right' },
   marked: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end' },

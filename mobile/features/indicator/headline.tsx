@@ -1,6 +1,7 @@
 import type { Indicator } from '@miradouro/domain/api/catalog';
 import { formatDate, formatDay, spellDate } from '@miradouro/domain/dates';
 import { formatHeadlineChange } from '@miradouro/domain/figures/headline-change';
+import { statusWords } from '@miradouro/domain/figures/status';
 import { isThisYear } from 'date-fns/isThisYear';
 import { parseISO } from 'date-fns/parseISO';
 import type { ReactNode } from 'react';
@@ -17,6 +18,7 @@ export function Headline({ indicator }: { indicator: Indicator }): ReactNode {
   const language = useLanguage();
   const { text, marker, unit, period, spoken } = latestFigure(indicator, language);
   const change = formatHeadlineChange(indicator, language);
+  const isConfidential = indicator.latestStatus === 'confidential';
   const due = indicator.nextRelease;
   const next = (write: typeof formatDate): string | null =>
     due && `${words[language].nextRelease.toLowerCase()} ${write(due, language)}`;
@@ -35,7 +37,7 @@ export function Headline({ indicator }: { indicator: Indicator }): ReactNode {
       <View style={styles.figure}>
         <BigNumber text={text} />
         <Text variant="small" tone="muted" style={styles.facts}>
-          {dotted(marker, unit, period)}
+          {dotted(isConfidential ? statusWords[language].confidential : marker, unit, period)}
         </Text>
       </View>
       {trail !== '' && (

@@ -3,10 +3,9 @@ import { textOf } from '@miradouro/domain/language';
 import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useMemo, type ReactNode } from 'react';
 import { AwaitingCatalog } from '../../components/catalog-gate';
-import { ChipRow } from '../../components/chip';
 import { MarkerLegend } from '../../components/marker-legend';
+import { Notice } from '../../components/notice';
 import { Screen } from '../../components/screen';
-import { StatusPill } from '../../components/status-pill';
 import { useAnnouncedRefresh } from '../../components/use-announced-refresh';
 import { useLanguage } from '../../lib/i18n/language';
 import { useCatalog } from '../../lib/sync/hooks';
@@ -16,6 +15,7 @@ import { ExportButton } from '../export/export-button';
 import { SaveButton } from '../saved/save-button';
 import { ShareButton } from '../share/share-button';
 import { useRecordUsage } from '../usage/use-record-usage';
+import { ActionRow } from './action-row';
 import { AwaitingSeries } from './awaiting-series';
 import { Figures } from './figures';
 import { Headline } from './headline';
@@ -68,12 +68,12 @@ export function IndicatorScreen(): ReactNode {
     >
       <Headline indicator={indicator} />
       {!source && result.status !== 'loading' && <MarkerLegend indicators={[indicator]} />}
-      <ChipRow>
+      <ActionRow>
         <SaveButton indicatorId={id} />
         <FollowButton themeId={indicator.themeId} />
         {presentation && <ExportButton presentation={presentation} />}
-        {source?.stale && <StatusPill tone="stale" label={say.stale} />}
-      </ChipRow>
+      </ActionRow>
+      {source?.stale && <Notice icon="sync" message={say.stale} />}
       {source && presentation ? (
         <Figures key={id} source={source} presentation={presentation} onSelect={select} />
       ) : (
