@@ -38,6 +38,8 @@ export default async function DeskDocument({
       suppressHydrationWarning
     >
       <head>
+        {/* Not in the metadata, which is streamed too late to stop a call for /favicon.ico. */}
+        <link rel="icon" href="/favicon.svg" />
         <style>{TOKEN_STYLES}</style>
       </head>
       <body>

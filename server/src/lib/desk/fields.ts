@@ -75,4 +75,6 @@ export const localTimeField = z.iso.datetime({ local: true, precision: -1 });
 
 export const nameFields = { namePt: requiredText(), nameEn: optionalText() };
 export const titleFields = { titlePt: requiredText(), titleEn: optionalText() };
+/** The `editionOf` the item that an edit form shows. */
+export const editionField = { edition: requiredText() };
 export const identified = z.object({ id: requiredText() });

@@ -9,14 +9,16 @@ import { auditCounts, summarise, type Summary } from './summary';
 import { writeItems } from './write-items';
 import { writeValues } from './write-values';
 
-// A value that was drafted after this one is the newer word, and may go on to revise it.
+// A value that was drafted after this one is the newer word, and may go on to revise it, unless
+// it only repeats the figure that is being replaced.
 const YIELD_TO_NEWER_DRAFTS = `
   update draft_observations newer
   set base_value = c.next_value, base_status = c.next_status, base_break = c.next_break
   from changes c join draft_observations own using (indicator_id, period)
   where own.draft_id = $1 and c.outcome in ('new', 'revised')
     and (newer.indicator_id, newer.period) = (c.indicator_id, c.period)
-    and newer.draft_id <> $1 and newer.alters and newer.added_at > own.added_at`;
+    and newer.draft_id <> $1 and newer.alters and newer.added_at > own.added_at
+    and (newer.value = c.old_value) is not true`;
 
 const KEEP_ONLY_CONFLICTS = `
   delete from draft_observations d where draft_id = $1 and not exists (

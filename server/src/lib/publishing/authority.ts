@@ -3,6 +3,7 @@ import { recordAudit, type Actor } from '../db/audit';
 import { pool, type Queryable } from '../db/pool';
 import { onlyRow } from '../db/sql';
 import { refuseAny } from '../problems';
+import { requireEdition } from './edition';
 import {
   checkFields,
   excerpt,
@@ -80,10 +81,15 @@ async function checkAuthority(db: Queryable, changes: Partial<Authority>): Promi
 }
 
 /** Sets the fields that are given, and leaves the others. */
-export function setAuthority(changes: Partial<Authority>, actor: Actor): Promise<void> {
+export function setAuthority(
+  changes: Partial<Authority>,
+  actor: Actor,
+  edition?: string,
+): Promise<void> {
   return changeCatalog(async (change) => {
     const { db } = change;
     const before = await getAuthority(db);
+    requireEdition(before, edition);
     // The translation of a former name would be wrong, and without one English shows the new name.
     const isRenamed = changes.name !== undefined && changes.name !== before.name;
     const wanted = { ...changes, nameEn: changes.nameEn ?? (isRenamed ? '' : undefined) };

@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { Queryable } from '../db/pool';
+import { guardCalendar } from './calendar-guard';
 import { checkContent } from './check-content';
 import { SAFE_DIGITS } from './check-observations';
 import {
@@ -9,7 +10,6 @@ import {
   type Items,
   type ObservationInput,
 } from './content';
-import { guardCalendar } from './embargo-guard';
 import type { Structure } from './structure';
 import type { ItemConflict } from './summary';
 
@@ -65,5 +65,5 @@ export async function checkDraft(
 ): Promise<void> {
   const { rows } = await db.query<ObservationInput>(TELLING_VALUES, [draftId, SAFE_DIGITS]);
   await checkContent(db, { ...items, observations: rows }, published);
-  await guardCalendar(db, items.releases, published);
+  await guardCalendar(db, items.releases, published, { draftId });
 }

@@ -15,7 +15,7 @@ import {
   touchDraft,
   type DraftHeading,
 } from './draft-store';
-import { changeCatalog } from './gate';
+import { changeGivingWay } from './give-way';
 import { mergeItems } from './merge-items';
 import { loadStructure } from './structure';
 
@@ -35,7 +35,7 @@ function editDraft(
   actor: Actor,
   edit: (db: PoolClient) => Promise<AuditEntry['detail']>,
 ): Promise<void> {
-  return changeCatalog(async ({ db }) => {
+  return changeGivingWay(async ({ db }) => {
     const { title } = await requireOpen(db, id);
     const detail = await edit(db);
     if (!detail) return;
@@ -63,7 +63,7 @@ export function createDraft(
   draft: DraftHeading & { content?: DraftContent },
   actor: Actor,
 ): Promise<number> {
-  return changeCatalog(async ({ db }) => {
+  return changeGivingWay(async ({ db }) => {
     checkHeading(draft);
     const draftId = await insertDraft(db, draft, actor);
     if (draft.content) await addContent(db, draftId, draft.content);
@@ -142,7 +142,7 @@ export function overrideConflicts(id: number, actor: Actor): Promise<void> {
 }
 
 export function discardDraft(id: number, actor: Actor): Promise<void> {
-  return changeCatalog(async ({ db }) => {
+  return changeGivingWay(async ({ db }) => {
     const { title } = await requireOpen(db, id);
     await db.query('delete from draft_observations where draft_id = $1', [id]);
     await db.query('delete from drafts where id = $1', [id]);

@@ -27,9 +27,11 @@ import {
   saveSubtheme,
   saveTheme,
 } from './edit-themes';
+import { editionOf } from './edition';
 import { scheduleDraft } from './publish-draft';
 import { publishDue } from './publish-due';
 import { releaseReadiness } from './readiness';
+import { findRecord } from './structure';
 
 withSmallCatalog();
 
@@ -37,6 +39,20 @@ const actor = STAFF;
 const adding = { actor, isNew: true };
 const editing = { actor, isNew: false };
 const catalog = () => readCatalog(pool());
+
+it("refuses a form that would undo a colleague's edit, but not one that new figures passed", async () => {
+  const opened = { ...editing, edition: editionOf(await findRecord('indicators', 'nights')) };
+  await publish({ observations: values('nights 2020-03 120') });
+  await saveIndicator(indicator('nights', { unit: 'milhares' }), opened);
+  await expect(saveIndicator(indicator('nights'), opened)).rejects.toThrow('Someone changed this');
+  expect(await findRecord('indicators', 'nights')).toMatchObject({ unit: 'milhares' });
+
+  const edition = editionOf(await getAuthority());
+  await setAuthority({ region: 'Antília' }, actor, edition);
+  await expect(setAuthority({ region: '' }, actor, edition)).rejects.toThrow(
+    'Someone changed this',
+  );
+});
 
 it('never overwrites when adding, and records only real edits', async () => {
   expect(await problemsOf(saveIndicator(indicator('nights'), adding))).toMatchObject([

@@ -1,9 +1,11 @@
 import { isDeepStrictEqual } from 'node:util';
 import { recordAudit, type Actor, type AuditEntity } from '../db/audit';
 import { refuse, refuseAny } from '../problems';
+import { guardCalendar } from './calendar-guard';
 import { checkContent } from './check-content';
 import { draftContent, givenFields, keyOf, type Item, type ItemKind, type Items } from './content';
-import { guardCalendar, guardNewItems } from './embargo-guard';
+import { requireEdition } from './edition';
+import { guardNewItems } from './embargo-guard';
 import { changeCatalog, type Change } from './gate';
 import { mergeItems } from './merge-items';
 import { loadStructure, type Structure } from './structure';
@@ -16,6 +18,8 @@ export interface SaveOptions {
   isNew: boolean;
   /** Whether the actor may bring forward a release that a draft waits for. */
   mayAdvanceEmbargo?: boolean;
+  /** The `editionOf` the item that the actor saw, so that a colleague's edit is not undone. */
+  edition?: string;
 }
 
 const ENTITIES: Record<ItemKind, AuditEntity> = {
@@ -51,7 +55,7 @@ export async function applyItems(
   mayAdvanceEmbargo = false,
 ): Promise<Structure> {
   const content = await checkContent(change.db, draftContent(items), published);
-  await guardCalendar(change.db, content.releases, published, mayAdvanceEmbargo);
+  await guardCalendar(change.db, content.releases, published, { mayAdvance: mayAdvanceEmbargo });
   await guardNewItems(change.db, content, published);
   const after = mergeItems(published, content);
   await writeItems(change, published, after);
@@ -61,7 +65,7 @@ export async function applyItems(
 export function saveItem<Kind extends ItemKind>(
   kind: Kind,
   item: Items[Kind][number],
-  { actor, isNew, mayAdvanceEmbargo }: SaveOptions,
+  { actor, isNew, mayAdvanceEmbargo, edition }: SaveOptions,
 ): Promise<void> {
   return editStructure(async (change, published) => {
     const key = keyOf(item);
@@ -69,8 +73,9 @@ export function saveItem<Kind extends ItemKind>(
       const message = isNew ? codeTaken(kind, key) : unknownCode(kind, key);
       refuseAny([{ field: kind === 'subthemes' ? 'code' : 'id', message }]);
     }
-    const result = await applyItems(change, published, { [kind]: [item] }, mayAdvanceEmbargo);
     const before: Record<string, unknown> = { ...published[kind].get(key) };
+    requireEdition(before, edition);
+    const result = await applyItems(change, published, { [kind]: [item] }, mayAdvanceEmbargo);
     const after: Record<string, unknown> = { ...result[kind].get(key) };
     const fields = Object.keys(givenFields<Item>(item)).filter(
       (field) => !isDeepStrictEqual(before[field], after[field]),

@@ -2,9 +2,9 @@ import { tz } from '@date-fns/tz';
 import { addMonths, isWeekend, nextMonday } from 'date-fns';
 import { recordAudit, type Actor } from '../db/audit';
 import { refuse, refuseAny } from '../problems';
+import { embargoesOnReleases, guardScheduledFigures } from './calendar-guard';
 import type { ReleaseInput } from './content';
 import { applyItems, editStructure, existing, saveItem, type SaveOptions } from './edit-items';
-import { embargoesOnReleases } from './embargo-guard';
 import { checkFields, wholeNumber } from './field-rules';
 import { toInstant, wallTime } from './instant';
 import { shiftTitle } from './shift-title';
@@ -94,6 +94,8 @@ export function removeRelease(id: string, actor: Actor): Promise<void> {
         pt: `O rascunho «${embargo.title}» aguarda esta divulgação. Um publicador tem primeiro de lhe dar outra hora ou de cancelar a sua publicação.`,
       });
     }
+    const releases = new Map([...published.releases].filter(([key]) => key !== id));
+    await guardScheduledFigures(change.db, published, { ...published, releases });
     await change.db.query('delete from releases where id = $1', [id]);
     change.isPublic = true;
     await recordAudit(change.db, { actor, action: 'release.removed', subject: id });

@@ -2,9 +2,9 @@ import type { Translated } from '@miradouro/domain/language';
 import type { Queryable } from '../db/pool';
 import { isoInstant } from '../db/sql';
 import { refuseAny } from '../problems';
-import { keyOf, type ItemKind, type Items, type ReleaseInput } from './content';
+import { keyOf, type ItemKind, type Items } from './content';
 import { wallTime } from './instant';
-import type { ReleaseRecord, Structure } from './structure';
+import type { Structure } from './structure';
 
 export interface Embargo {
   draftId: number;
@@ -23,67 +23,6 @@ export function underEmbargo(subject: string, embargo: Embargo, timeZone: string
     en: `${subject} is under embargo until ${until}, in the draft "${embargo.title}". A publisher can change or publish that draft on the desk.`,
     pt: `${subject} está sob embargo até ${until}, no rascunho «${embargo.title}». Um publicador pode alterar ou publicar esse rascunho.`,
   };
-}
-
-export async function embargoesOnReleases(db: Queryable, releaseIds: string[]): Promise<Embargo[]> {
-  const { rows } = await db.query<Embargo>(
-    `select ${EMBARGO_COLUMNS} from embargoes e where release_id = any($1) order by draft_id`,
-    [releaseIds],
-  );
-  return rows;
-}
-
-function calendarFault(
-  input: ReleaseInput,
-  before: ReleaseRecord,
-  now: string,
-  mayAdvance: boolean,
-): Translated | undefined {
-  if (input.state === 'published') {
-    return {
-      en: 'It becomes published when that draft does.',
-      pt: 'Fica publicada quando esse rascunho for publicado.',
-    };
-  }
-  if (input.scheduledAt <= now) {
-    return { en: 'It cannot move into the past.', pt: 'Não pode passar para uma data passada.' };
-  }
-  if (input.scheduledAt < before.scheduledAt && !mayAdvance) {
-    return {
-      en: "Only a publisher can bring it forward, in the desk's calendar.",
-      pt: 'Só um publicador a pode antecipar, no calendário.',
-    };
-  }
-  const isNewlyPostponed = input.state === 'postponed' && before.state !== 'postponed';
-  if (!isNewlyPostponed || input.scheduledAt > before.scheduledAt) return undefined;
-  return {
-    en: 'To postpone it, give a later time, or the draft would still come out at this one.',
-    pt: 'Para a adiar, indique uma hora posterior; caso contrário, o rascunho sairia na mesma a esta hora.',
-  };
-}
-
-/** Refuses changes to the calendar that would let a waiting draft out early. */
-export async function guardCalendar(
-  db: Queryable,
-  releases: ReleaseInput[],
-  published: Structure,
-  mayAdvance = false,
-): Promise<void> {
-  const embargoes = await embargoesOnReleases(db, releases.map(keyOf));
-  refuseAny(
-    releases.flatMap((input) => {
-      const embargo = embargoes.find(({ releaseId }) => releaseId === input.id);
-      const before = published.releases.get(input.id);
-      if (!embargo || !before || embargo.dueAt <= published.now) return [];
-      const fault = calendarFault(input, before, published.now, mayAdvance);
-      if (!fault) return [];
-      const message = {
-        en: `The draft "${embargo.title}" is under embargo until the release "${input.id}". ${fault.en}`,
-        pt: `O rascunho «${embargo.title}» está sob embargo até à divulgação «${input.id}». ${fault.pt}`,
-      };
-      return [{ origin: input.origin, field: 'scheduledAt', message }];
-    }),
-  );
 }
 
 /** Refuses to add an indicator or a publication that an embargoed draft is to reveal. */

@@ -21,8 +21,10 @@ export interface MustWait {
   indicatorEdits: Map<string, IndicatorInput>;
 }
 
-// Hiding a published figure reveals nothing and cannot wait.
-export const CAN_WAIT = `c.outcome <> 'unchanged' and not (c.status = 'confidential' and c.old_value is not null)`;
+// Hiding a figure that is in the series or in its history reveals nothing, and cannot wait.
+export const CAN_WAIT = `c.outcome <> 'unchanged' and not (c.status = 'confidential' and (
+  c.old_value is not null or (
+    select count(*) > 0 from revisions r where (r.indicator_id, r.period) = (c.indicator_id, c.period))))`;
 
 const HELD = `
   embargoes e join draft_observations d using (draft_id)

@@ -18,6 +18,7 @@ import { prepareForBulk } from './gate';
 import { observationJson } from './headlines';
 import { mergeItems } from './merge-items';
 import { releasesAhead, type ReleaseAhead } from './release-plan';
+import { findReversals } from './reversals';
 import { findSlips, type Slip } from './slips';
 import { loadStructure, type IndicatorRecord, type Structure } from './structure';
 import { summarise, type Summary, type ValueCounts } from './summary';
@@ -70,16 +71,16 @@ const CHANGED_SERIES = `
 
 type ChangedSeries = Pick<IndicatorPreview, 'changes' | 'before'>;
 
-function outlook({
-  before,
-  changes,
-}: ChangedSeries): Omit<IndicatorPreview, 'indicator' | 'counts'> {
+function outlook(
+  { before, changes }: ChangedSeries,
+  reversals: Slip[],
+): Omit<IndicatorPreview, 'indicator' | 'counts'> {
   const applied = changes
     .filter(({ outcome }) => outcome !== 'conflict')
     .map(({ drafted }) => drafted);
   const byPeriod = new Map([...before, ...applied].map((row) => [row.period, row]));
   const after = [...byPeriod.values()].sort((a, b) => (a.period < b.period ? -1 : 1));
-  return { changes, before, after, slips: findSlips(before, applied) };
+  return { changes, before, after, slips: [...findSlips(before, applied), ...reversals] };
 }
 
 async function previewChanges(db: PoolClient, items: Items, before: Structure): Promise<Preview> {
@@ -87,12 +88,16 @@ async function previewChanges(db: PoolClient, items: Items, before: Structure): 
   const summary = await summarise(db, items, before, after);
   const { rows } = await db.query<ChangedSeries & { id: string }>(CHANGED_SERIES);
   const series = new Map(rows.map((row) => [row.id, row]));
+  const reversals = await findReversals(db);
   return {
     summary,
     indicators: summary.valuesByIndicator.map(({ indicatorId, ...counts }) => ({
       indicator: existing(after, 'indicators', indicatorId),
       counts,
-      ...outlook(series.get(indicatorId) ?? { before: [], changes: [] }),
+      ...outlook(
+        series.get(indicatorId) ?? { before: [], changes: [] },
+        reversals.filter((row) => row.indicatorId === indicatorId),
+      ),
     })),
     structure: { before, after },
     releasesAhead: await releasesAhead(db, after),

@@ -1,13 +1,16 @@
 import { recordAudit } from '../db/audit';
+import { guardCalendar } from './calendar-guard';
 import { checkContent } from './check-content';
 import { compareObservations } from './compare-values';
 import type { DraftContent } from './content';
 import { checkHeading, NO_REASON } from './draft-store';
-import { guardCalendar, guardNewItems } from './embargo-guard';
+import { guardNewItems } from './embargo-guard';
 import { findWaiting, type Submission } from './find-waiting';
-import { changeCatalog, versionOf } from './gate';
+import { versionOf } from './gate';
+import { changeGivingWay } from './give-way';
 import { holdBack, type Waiting } from './hold-back';
 import { mergeItems } from './merge-items';
+import { refuseReversals } from './reversals';
 import { loadStructure } from './structure';
 import { auditCounts, summarise, type Summary } from './summary';
 import { writeItems } from './write-items';
@@ -35,7 +38,7 @@ export function publishContent(
   options: PublishOptions,
 ): Promise<PublishResult> {
   const { actor, title, reason = NO_REASON, onStep } = options;
-  return changeCatalog(async (change) => {
+  return changeGivingWay(async (change) => {
     const { db } = change;
     onStep?.('checking');
     checkHeading(options);
@@ -46,6 +49,7 @@ export function publishContent(
 
     onStep?.('comparing');
     await compareObservations(db, content.observations);
+    if (!reason.pt) await refuseReversals(db, content.observations);
     const mustWait = await findWaiting(db, content, before, options);
 
     onStep?.('publishing');

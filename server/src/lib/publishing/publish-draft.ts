@@ -4,11 +4,12 @@ import { refuse, refuseAny } from '../problems';
 import { applyDraft } from './apply-draft';
 import { approve, takeForApproval, type Approval } from './approval';
 import { requireUnpublished, type Draft } from './draft-list';
-import { editStructure, existing } from './edit-items';
+import { existing } from './edit-items';
 import { changeCatalog } from './gate';
+import { changeGivingWay } from './give-way';
 import { toInstant } from './instant';
 import { splitByRelease } from './split-draft';
-import type { Structure } from './structure';
+import { loadStructure, type Structure } from './structure';
 import type { Summary } from './summary';
 import { TIME_HAS_PASSED } from './words';
 
@@ -19,7 +20,8 @@ export type EmbargoEnd = { at: string } | { releaseId: string };
 
 /** Publishes a draft now, also one that was waiting for a later time. */
 export function publishDraft(id: number, approval: Approval): Promise<Summary> {
-  return editStructure(async (change, published) => {
+  return changeGivingWay(async (change) => {
+    const published = await loadStructure(change.db);
     const draft = await takeForApproval(change.db, id, approval);
     await approve(change.db, draft, { time: published.now, published }, approval);
     return applyDraft(change, draft, approval.actor);
@@ -58,14 +60,16 @@ async function embargo(
 
 /** Puts a draft under embargo, or moves its embargo. */
 export function scheduleDraft(id: number, end: EmbargoEnd, approval: Approval): Promise<void> {
-  return editStructure(async ({ db }, published) =>
-    embargo(db, await takeForApproval(db, id, approval), { end, published }, approval),
-  );
+  return changeGivingWay(async ({ db }) => {
+    const published = await loadStructure(db);
+    await embargo(db, await takeForApproval(db, id, approval), { end, published }, approval);
+  });
 }
 
 /** Puts each new period under embargo until its own release. Gives the number of drafts that takes. */
 export function scheduleByRelease(id: number, approval: Approval): Promise<number> {
-  return editStructure(async ({ db }, published) => {
+  return changeGivingWay(async ({ db }) => {
+    const published = await loadStructure(db);
     const parts = await splitByRelease(db, await takeForApproval(db, id, approval), published);
     if (parts.length === 0) {
       refuse({

@@ -4,7 +4,7 @@ import { periodicityOf, periodOrdinal, PERIODS_PER_YEAR } from '@miradouro/domai
 /** A figure that looks like a mistake. It is a question to staff, and stops nothing by itself. */
 export interface Slip {
   period: string;
-  kind: 'thousandfold' | 'jump' | 'was-confidential';
+  kind: 'thousandfold' | 'jump' | 'was-confidential' | 'was-corrected';
   value: number;
   /** The published figure that it was held against. */
   against: { period: string; value: number } | null;
@@ -91,13 +91,9 @@ export function findSlips(
   const stepwise = habitOf(movesFrom((_, index) => history[index - 1]?.value));
   const yearly = habitOf(movesFrom(({ ordinal }) => values.get(ordinal - perYear)));
   const hasSeasons = perYear > 1 && yearly.moves >= perYear && yearly.distance < stepwise.distance;
-  const hidden = new Set(
-    published.flatMap((old) => (old.status === 'confidential' ? old.period : [])),
-  );
   const newBreak = changed.find((observation) => observation.break)?.period;
 
   return figuresOf(changed).flatMap(({ period, ordinal, value }): Slip[] => {
-    if (hidden.has(period)) return [{ period, value, kind: 'was-confidential', against: null }];
     const sameSeason = hasSeasons
       ? nearest(
           history.filter((figure) => (figure.ordinal - ordinal) % perYear === 0),

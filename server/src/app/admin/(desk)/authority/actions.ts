@@ -2,7 +2,7 @@
 
 import { z } from 'zod';
 import { commonWords } from '../../../../components/words';
-import { optionalText, requiredText } from '../../../../lib/desk/fields';
+import { editionField, optionalText, requiredText } from '../../../../lib/desk/fields';
 import { setAuthority } from '../../../../lib/publishing/authority';
 import { staffAction } from '../../../../lib/staff/guard';
 
@@ -18,9 +18,14 @@ const authority = z.object({
   licence: optionalText(),
   timeZone: requiredText(),
   headlineIndicatorId: requiredText().nullable().default(null),
+  ...editionField,
 });
 
-export const editAuthority = staffAction('publisher', authority, async (input, desk) => {
-  await setAuthority(input, desk.actor);
-  return { message: commonWords[desk.language].savedInPublic };
-});
+export const editAuthority = staffAction(
+  'publisher',
+  authority,
+  async ({ edition, ...input }, desk) => {
+    await setAuthority(input, desk.actor, edition);
+    return { message: commonWords[desk.language].savedInPublic };
+  },
+);

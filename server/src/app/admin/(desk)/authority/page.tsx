@@ -8,6 +8,7 @@ import { Page } from '../../../../components/ui/page';
 import { commonWords } from '../../../../components/words';
 import { nameIndicators } from '../../../../lib/desk/catalogue';
 import { getAuthority } from '../../../../lib/publishing/authority';
+import { editionOf } from '../../../../lib/publishing/edition';
 import { staffPage } from '../../../../lib/staff/guard';
 import { editAuthority } from './actions';
 import { authorityWords } from './words';
@@ -22,7 +23,12 @@ export default staffPage('editor', async ({ language }) => {
   return (
     <Page title={sectionWords[language].authority} intro={words.intro} needsPublisher>
       <Card padded>
-        <Form action={editAuthority} submit={common.save} needsPublisher>
+        <Form
+          action={editAuthority}
+          values={{ edition: editionOf(authority) }}
+          submit={common.save}
+          needsPublisher
+        >
           <FieldRow>
             <TextField {...setting('name')} label={common.namePt} />
             <TextField {...setting('nameEn')} label={common.nameEn} optional />

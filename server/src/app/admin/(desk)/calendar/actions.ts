@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { commonWords } from '../../../../components/words';
 import { datedCode } from '../../../../lib/desk/dated-code';
 import {
+  editionField,
   identified,
   listOf,
   localTimeField,
@@ -27,7 +28,7 @@ import { calendarWords } from './words';
 
 const details = { ...titleFields, themeId: requiredText(), indicatorIds: listOf(requiredText()) };
 const newRelease = z.object({ ...details, scheduledAt: localTimeField });
-const newDetails = identified.extend(details);
+const newDetails = identified.extend({ ...details, ...editionField });
 const newTime = identified.extend({ scheduledAt: localTimeField });
 const repetition = identified.extend({ everyMonths: wholeNumberField, times: wholeNumberField });
 
@@ -47,12 +48,15 @@ export const addRelease = staffAction('publisher', newRelease, async (input, des
   return { message: commonWords[desk.language].savedInPublic, goTo: `/admin/calendar/${id}` };
 });
 
-/** This form carries no time, so a page left open cannot undo a colleague's postponement. */
-export const editRelease = staffAction('publisher', newDetails, async (input, desk) => {
-  const { scheduledAt } = await storedRelease(input.id);
-  await saveRelease({ ...input, scheduledAt }, { actor: desk.actor, isNew: false });
-  return { message: commonWords[desk.language].savedInPublic };
-});
+export const editRelease = staffAction(
+  'publisher',
+  newDetails,
+  async ({ edition, ...input }, desk) => {
+    const { scheduledAt } = await storedRelease(input.id);
+    await saveRelease({ ...input, scheduledAt }, { actor: desk.actor, isNew: false, edition });
+    return { message: commonWords[desk.language].savedInPublic };
+  },
+);
 
 export const postpone = staffAction('publisher', newTime, async (input, desk) => {
   const scheduledAt = futureInstant(input.scheduledAt, desk.timeZone);

@@ -1,7 +1,8 @@
 'use server';
 
+import { z } from 'zod';
 import { commonWords } from '../../../../components/words';
-import { identified, requiredText } from '../../../../lib/desk/fields';
+import { editionField, identified, requiredText } from '../../../../lib/desk/fields';
 import { indicatorForm } from '../../../../lib/desk/indicator-form';
 import {
   restoreIndicator,
@@ -11,6 +12,7 @@ import {
 import { staffAction } from '../../../../lib/staff/guard';
 import { indicatorWords } from './words';
 
+const knownIndicator = indicatorForm.and(z.object(editionField));
 const retirement = identified.extend({ reasonPt: requiredText(), reasonEn: requiredText() });
 
 export const addIndicator = staffAction('publisher', indicatorForm, async (input, desk) => {
@@ -21,10 +23,14 @@ export const addIndicator = staffAction('publisher', indicatorForm, async (input
   };
 });
 
-export const editIndicator = staffAction('publisher', indicatorForm, async (input, desk) => {
-  await saveIndicator(input, { actor: desk.actor, isNew: false });
-  return { message: commonWords[desk.language].savedInPublic };
-});
+export const editIndicator = staffAction(
+  'publisher',
+  knownIndicator,
+  async ({ edition, ...input }, desk) => {
+    await saveIndicator(input, { actor: desk.actor, isNew: false, edition });
+    return { message: commonWords[desk.language].savedInPublic };
+  },
+);
 
 export const retire = staffAction('publisher', retirement, async (input, desk) => {
   await retireIndicator(input.id, { pt: input.reasonPt, en: input.reasonEn }, desk.actor);

@@ -3,7 +3,13 @@
 import { z } from 'zod';
 import { commonWords } from '../../../../components/words';
 import { datedCode } from '../../../../lib/desk/dated-code';
-import { identified, localTimeField, requiredText, titleFields } from '../../../../lib/desk/fields';
+import {
+  editionField,
+  identified,
+  localTimeField,
+  requiredText,
+  titleFields,
+} from '../../../../lib/desk/fields';
 import { removePublication, savePublication } from '../../../../lib/publishing/edit-publications';
 import { staffAction } from '../../../../lib/staff/guard';
 import { publicationWords } from './words';
@@ -14,7 +20,7 @@ const publication = z.object({
   publishedAt: localTimeField,
   url: requiredText(),
 });
-const knownPublication = identified.extend(publication.shape);
+const knownPublication = identified.extend({ ...publication.shape, ...editionField });
 
 export const addPublication = staffAction('publisher', publication, async (input, desk) => {
   const id = datedCode(input.titlePt, input.publishedAt);
@@ -22,10 +28,14 @@ export const addPublication = staffAction('publisher', publication, async (input
   return { message: commonWords[desk.language].saved };
 });
 
-export const editPublication = staffAction('publisher', knownPublication, async (input, desk) => {
-  await savePublication(input, { actor: desk.actor, isNew: false });
-  return { message: commonWords[desk.language].saved };
-});
+export const editPublication = staffAction(
+  'publisher',
+  knownPublication,
+  async ({ edition, ...input }, desk) => {
+    await savePublication(input, { actor: desk.actor, isNew: false, edition });
+    return { message: commonWords[desk.language].saved };
+  },
+);
 
 export const deletePublication = staffAction('publisher', identified, async ({ id }, desk) => {
   await removePublication(id, desk.actor);

@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { commonWords } from '../../../../components/words';
 import { listSubthemes, listThemes } from '../../../../lib/desk/catalogue';
 import {
+  editionField,
   identified,
   nameFields,
   requiredText,
@@ -23,7 +24,7 @@ import { themeWords } from './words';
 const theme = identified.extend({ ...nameFields, icon: requiredText().optional() });
 const subthemeKey = z.object({ themeId: requiredText(), code: requiredText() });
 const subtheme = subthemeKey.extend(nameFields);
-const placed = { place: wholeNumberField.pipe(z.number().positive()) };
+const edited = { ...editionField, place: wholeNumberField.pipe(z.number().positive()) };
 
 /** The list with one code at another place, counted from 1. Nothing, if it is there already. */
 function moved(codes: string[], code: string, place: number): string[] | undefined {
@@ -38,9 +39,9 @@ export const addTheme = staffAction('publisher', theme, async (input, { actor, l
 
 export const editTheme = staffAction(
   'publisher',
-  theme.extend(placed),
-  async ({ place, ...input }, { actor, language }) => {
-    await saveTheme(input, { actor, isNew: false });
+  theme.extend(edited),
+  async ({ place, edition, ...input }, { actor, language }) => {
+    await saveTheme(input, { actor, isNew: false, edition });
     const ids = (await listThemes()).map(({ id }) => id);
     const order = moved(ids, input.id, place);
     if (order) await reorderThemes(order, actor);
@@ -60,9 +61,9 @@ export const addSubtheme = staffAction('publisher', subtheme, async (input, desk
 
 export const editSubtheme = staffAction(
   'publisher',
-  subtheme.extend(placed),
-  async ({ place, ...input }, { actor, language }) => {
-    await saveSubtheme(input, { actor, isNew: false });
+  subtheme.extend(edited),
+  async ({ place, edition, ...input }, { actor, language }) => {
+    await saveSubtheme(input, { actor, isNew: false, edition });
     const codes = (await listSubthemes(input.themeId)).map(({ code }) => code);
     const order = moved(codes, input.code, place);
     if (order) await reorderSubthemes(input.themeId, order, actor);

@@ -10,6 +10,7 @@ import { TimeField } from '../../../../../components/form/time-field';
 import { Card } from '../../../../../components/ui/card';
 import { Page } from '../../../../../components/ui/page';
 import { commonWords } from '../../../../../components/words';
+import { editionOf } from '../../../../../lib/publishing/edition';
 import { findRecord, type ReleaseRecord } from '../../../../../lib/publishing/structure';
 import { staffPage } from '../../../../../lib/staff/guard';
 import type { Desk } from '../../../../../lib/staff/visitor';
@@ -98,7 +99,12 @@ export default staffPage<{ id: string }>('editor', async (desk, { params: { id }
     >
       <Steps desk={desk} release={release} />
       <Card title={common.details} icon={PencilLine} padded>
-        <Form action={editRelease} values={{ id }} submit={common.save} needsPublisher>
+        <Form
+          action={editRelease}
+          values={{ id, edition: editionOf(release) }}
+          submit={common.save}
+          needsPublisher
+        >
           <ReleaseFields desk={desk} release={release} />
         </Form>
       </Card>

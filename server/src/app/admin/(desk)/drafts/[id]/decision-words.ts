@@ -21,7 +21,7 @@ export const decisionWords = defineWords({
     release: 'Release',
     atTime: 'At a set time',
     time: 'Day and time',
-    keepsTime: 'It keeps this time even if a release is postponed.',
+    keepsTime: 'It keeps this time, and does not move with a release.',
     unschedule: 'Take back',
     unscheduleTitle: 'Take back from embargo',
     unscheduleHint:
@@ -88,7 +88,7 @@ export const decisionWords = defineWords({
     release: 'Divulgação',
     atTime: 'A uma hora marcada',
     time: 'Dia e hora',
-    keepsTime: 'Mantém esta hora mesmo que uma divulgação seja adiada.',
+    keepsTime: 'Mantém esta hora e não acompanha nenhuma divulgação.',
     unschedule: 'Cancelar a publicação',
     unscheduleTitle: 'Cancelar a publicação agendada',
     unscheduleHint:

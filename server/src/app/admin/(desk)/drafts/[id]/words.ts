@@ -38,6 +38,8 @@ export const previewWords = defineWords({
         `${value} is much further from ${against} than this series has ever moved. Check for a lost or an extra digit.`,
       'was-confidential': (value: string): string =>
         `this period is confidential, and ${value} would become public.`,
+      'was-corrected': (value: string): string =>
+        `${value} was corrected or withdrawn, and would come back. Check that the file is up to date.`,
     },
     published: 'Published',
     drafted: 'In this draft',
@@ -87,6 +89,8 @@ export const previewWords = defineWords({
         `${value} afasta-se de ${against} muito mais do que esta série alguma vez variou. Veja se falta ou sobra um algarismo.`,
       'was-confidential': (value) =>
         `este período é confidencial, e ${value} passaria a ser público.`,
+      'was-corrected': (value) =>
+        `${value} foi corrigido ou retirado e voltaria a ser publicado. Veja se o ficheiro está atualizado.`,
     },
     published: 'Publicado',
     drafted: 'Neste rascunho',

@@ -8,6 +8,7 @@ import { Card } from '../../../../../components/ui/card';
 import { Notice } from '../../../../../components/ui/notice';
 import { Page } from '../../../../../components/ui/page';
 import { commonWords } from '../../../../../components/words';
+import { editionOf } from '../../../../../lib/publishing/edition';
 import { findRecord } from '../../../../../lib/publishing/structure';
 import { staffPage } from '../../../../../lib/staff/guard';
 import { FigureLinks } from '../../drafts/values/figure-links';
@@ -19,7 +20,7 @@ export default staffPage<{ id: string }>('editor', async ({ language, showTime }
   const [words, common] = [indicatorWords[language], commonWords[language]];
   const indicator = (await findRecord('indicators', params.id)) ?? notFound();
   const { id, retiredAt } = indicator;
-  const change = { values: { id }, needsPublisher: true };
+  const change = { values: { id, edition: editionOf(indicator) }, needsPublisher: true };
   const actions = retiredAt ? (
     <FormDialog
       {...change}

@@ -7,6 +7,7 @@ import { Button } from '../../../../../components/ui/button';
 import { Card } from '../../../../../components/ui/card';
 import { Page } from '../../../../../components/ui/page';
 import { commonWords } from '../../../../../components/words';
+import { editionOf } from '../../../../../lib/publishing/edition';
 import { findRecord } from '../../../../../lib/publishing/structure';
 import { staffPage } from '../../../../../lib/staff/guard';
 import { deletePublication, editPublication } from '../actions';
@@ -16,7 +17,7 @@ import { publicationWords } from '../words';
 export default staffPage<{ id: string }>('editor', async (desk, { params: { id } }) => {
   const [words, common] = [publicationWords[desk.language], commonWords[desk.language]];
   const publication = (await findRecord('publications', id)) ?? notFound();
-  const change = { values: { id }, needsPublisher: true };
+  const change = { values: { id, edition: editionOf(publication) }, needsPublisher: true };
   const actions = (
     <>
       <Button asChild>

@@ -10,6 +10,7 @@ import { Link } from '../../../../../components/ui/link';
 import { Page } from '../../../../../components/ui/page';
 import { commonWords } from '../../../../../components/words';
 import { listThemes } from '../../../../../lib/desk/catalogue';
+import { editionOf } from '../../../../../lib/publishing/edition';
 import { staffPage } from '../../../../../lib/staff/guard';
 import { deleteTheme, editTheme } from '../actions';
 import { IconField, PlaceField } from '../theme-fields';
@@ -21,7 +22,7 @@ export default staffPage<{ id: string }>('editor', async ({ language }, { params
   const themes = await listThemes();
   const index = themes.findIndex((candidate) => candidate.id === id);
   const theme = themes[index] ?? notFound();
-  const change = { values: { id }, needsPublisher: true };
+  const change = { values: { id, edition: editionOf(theme) }, needsPublisher: true };
   const actions = (
     <>
       <Button asChild>

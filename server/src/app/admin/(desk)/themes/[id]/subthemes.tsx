@@ -8,6 +8,7 @@ import { EmptyState } from '../../../../../components/ui/empty-state';
 import { Row, Rows } from '../../../../../components/ui/rows';
 import { commonWords } from '../../../../../components/words';
 import { listSubthemes } from '../../../../../lib/desk/catalogue';
+import { editionOf } from '../../../../../lib/publishing/edition';
 import { addSubtheme, deleteSubtheme, editSubtheme } from '../actions';
 import { PlaceField } from '../theme-fields';
 import { themeWords } from '../words';
@@ -44,7 +45,10 @@ export async function Subthemes({ themeId, language }: SubthemesProps): Promise<
         {subthemes.map((subtheme, index) => {
           const { code, indicatorCount } = subtheme;
           const name = textOf(subtheme, 'name', language);
-          const change = { values: { themeId, code }, needsPublisher: true };
+          const change = {
+            values: { themeId, code, edition: editionOf(subtheme) },
+            needsPublisher: true,
+          };
           return (
             <Row
               key={code}
