@@ -1,11 +1,13 @@
 import { existsSync } from 'node:fs';
 import { extname, join } from 'node:path';
+import { startServer } from '../dev/testing/site';
 import {
   clickWorkerNotification,
   followFrom,
   importIndicators,
   watchNotifications,
 } from './support/alerts';
+import { openBalancer } from './support/balancer';
 import { expect, isolatedTest, test } from './support/fixtures';
 
 const DEV_BUILD = join(import.meta.dirname, '../dev/dist/web');
@@ -87,6 +89,40 @@ rents,Rendas,Rents,prices,${new Date().toISOString()},${site.origin}/rents.pdf`,
     await second.goto('/admin');
     await second.goto(await clickWorkerNotification(context, 'summary'));
     await expect(heading(second, 'Tourism')).toBeVisible();
+  },
+);
+
+isolatedTest(
+  'each item alerts once when the process that streams dies and another takes over',
+  async ({ page, context, site }) => {
+    const other = await startServer(site.databaseUrl);
+    let streaming = other;
+    const balancer = await openBalancer((path) => (path === '/api/changes' ? streaming : site));
+    try {
+      const shown = await watchNotifications(context);
+      await followFrom(page, `${balancer.origin}/themes/tourism`);
+      await workerInControl(page);
+      await importIndicators(site, 'hostels');
+      await expect.poll(() => shown).toEqual(['hostels'].map(alertFor));
+
+      await other.stop('SIGKILL');
+      await importIndicators(site, 'camping');
+      streaming = site.server;
+      await importIndicators(site, 'villas');
+      await expect
+        .poll(() => shown, { timeout: 90_000 })
+        .toEqual(['hostels', 'camping', 'villas'].map(alertFor));
+
+      await page.goto(`${balancer.origin}/calendar`);
+      await page.getByRole('button', { name: 'Subscribe in my calendar' }).click();
+      await clickWorkerNotification(context, 'indicator:camping');
+      await expect(heading(page, 'Series camping')).toBeVisible();
+      await expect(page.getByRole('dialog')).toHaveCount(0);
+      expect(shown).toHaveLength(3);
+    } finally {
+      balancer.close();
+      await other.stop();
+    }
   },
 );
 

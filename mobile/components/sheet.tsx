@@ -1,4 +1,5 @@
 import { radii, sizes, spacing } from '@miradouro/domain/design/tokens';
+import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
@@ -31,7 +32,9 @@ export function Sheet({ visible, title, onClose, footer, children }: SheetProps)
   const { scrim, background, hairline } = usePalette();
   const insets = useSafeAreaInsets();
   const wide = useWindowDimensions().width >= sizes.readableColumn;
-  if (!visible) return null;
+  // A link, an alert or the browser's Back leaves the screen mounted, under another.
+  const onScreen = useIsFocused();
+  if (!visible || !onScreen) return null;
   return (
     <Modal
       transparent

@@ -2,6 +2,7 @@ import notifee, { AuthorizationStatus, EventType } from '@notifee/react-native';
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { BackgroundTaskResult, registerTaskAsync, unregisterTaskAsync } from 'expo-background-task';
 import { openSettings } from 'expo-linking';
+import { router } from 'expo-router';
 import { defineTask } from 'expo-task-manager';
 import { AppState, Linking, Platform } from 'react-native';
 import { SimulatedDevice } from '../../../dev/testing/simulated-device';
@@ -117,6 +118,18 @@ test('a pushed item is displayed once, as plain text, and its tap opens it', asy
   expect(address()).toBe('/');
   await act(() => inForeground(pressOf(shown)));
   expect(address()).toBe('/indicator/guests');
+});
+
+test('an open sheet steps aside for a tapped alert, and is there on the way back', async () => {
+  // A modal covers the app even from a screen that is hidden.
+  const prompt = () => screen.queryByText('Not now', { includeHiddenElements: true });
+  const { address } = await renderInApp(<FollowButton themeId="tourism" />);
+  await press('Follow theme');
+  await act(() => inForeground(pressOf({ id: 'summary', data: { address: '/themes/tourism' } })));
+  expect(address()).toBe('/themes/tourism');
+  expect(prompt()).not.toBeOnTheScreen();
+  await act(() => router.back());
+  expect(prompt()).toBeOnTheScreen();
 });
 
 async function tapWhileClosed(address) {

@@ -1,6 +1,6 @@
 import type { Theme } from '@miradouro/domain/api/catalog';
 import type { Release } from '@miradouro/domain/api/releases';
-import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { Button } from '../../components/button';
 import { AwaitingCatalog } from '../../components/catalog-gate';
@@ -21,10 +21,10 @@ import { useUpcoming } from './use-upcoming';
 import { words } from './words';
 import { ZoneNote } from './zone-note';
 
-/** The release that the address names. Its sheet steps aside while one of its links is open. */
+/** The release that the address names. */
 function LinkedRelease({ releases }: { releases: Release[] }): ReactNode {
   const { release: id } = useLocalSearchParams<{ release?: string }>();
-  if (!useIsFocused() || !id) return null;
+  if (!id) return null;
   return (
     <ReleaseSheet
       release={releases.find((release) => release.id === id)}
