@@ -25,6 +25,7 @@ export class Crowd {
   readonly devices: Follower[] = [];
   private readonly calls: http.Agent;
   private readonly streams: http.Agent;
+  private latest?: { event: string; change: CatalogChange };
   private stopped = false;
 
   constructor(
@@ -94,7 +95,7 @@ export class Crowd {
 
   private async read(device: Follower, stream: IncomingMessage): Promise<void> {
     const changes: CatalogChange[] = [];
-    const parser = createParser({ onEvent: ({ data }) => changes.push(JSON.parse(data)) });
+    const parser = createParser({ onEvent: ({ data }) => changes.push(this.parse(data)) });
     let isFirst = true;
     for await (const chunk of stream.setEncoding('utf8')) {
       parser.feed(chunk as string);
@@ -107,16 +108,23 @@ export class Crowd {
     }
   }
 
+  /** Real devices work side by side. These share a thread, so they share the parsing too. */
+  private parse(event: string): CatalogChange {
+    if (this.latest?.event !== event) this.latest = { event, change: JSON.parse(event) };
+    return this.latest.change;
+  }
+
   private missedBy({ id, token, version }: Follower): Promise<CatalogChange> {
     const headers = { Authorization: `Bearer ${token}` };
     return this.ask(`/devices/${id}/alerts?after=${version}`, { headers });
   }
 
   private async receive(device: Follower, change: CatalogChange): Promise<void> {
+    const at = Date.now();
     for (const { key, kind, themeId, catalogVersion } of change.items) {
       const isWanted = themeId === this.themeId && kind !== 'figures';
       if (isWanted && Number(catalogVersion) > Number(device.version)) {
-        device.alerts.push({ key, at: Date.now() });
+        device.alerts.push({ key, at });
       }
     }
     device.version = change.catalogVersion;
