@@ -20,7 +20,7 @@ test('a request made offline is queued, then sent, then answered', async ({
   context,
   site,
 }) => {
-  const title = '<b>Levada</b> walkers';
+  const title = `<b>Levada</b> walkers ${'x'.repeat(90)}`;
   await install(page, '/');
   await context.setOffline(true);
   await queueRequest(page, title);
@@ -40,7 +40,7 @@ test('a request made offline is queued, then sent, then answered', async ({
 
   await page.reload();
   for (const text of [title, 'Planned', '<i>From March</i>']) {
-    await expect(shownText(page, text)).toBeVisible();
+    await expect(shownText(page, text)).toBeInViewport({ ratio: 0.99 });
   }
 });
 

@@ -43,6 +43,7 @@ export function ExportSheet({
       <Text variant="small" tone="muted">
         {viewLine(report.presentation)}
       </Text>
+      {!online && <Text variant="small">{say.excelOffline}</Text>}
       <Card flush>
         {EXPORT_FORMATS.map((format) => (
           <Row
@@ -55,7 +56,6 @@ export function ExportSheet({
           />
         ))}
       </Card>
-      {!online && <Text variant="small">{say.excelOffline}</Text>}
       {isError && <FailureNote />}
     </Sheet>
   );

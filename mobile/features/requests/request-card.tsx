@@ -102,7 +102,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: spacing.sm,
   },
-  title: { flexGrow: 1, flexShrink: 1, flexBasis: '60%' },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: '60%', minWidth: 0 },
   lines: { gap: spacing.xs },
   reply: { padding: spacing.gap, borderRadius: radii.iconTile },
 });
