@@ -13,6 +13,10 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
 );
+// Metro reads the library's source. In its CommonJS build, the gestures do not become worklets.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
+  require('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
+);
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
 
 configure({ asyncUtilTimeout: 10_000 });

@@ -5,8 +5,12 @@ import { SaveButton } from './save-button';
 import { SaveThemeButton } from './save-theme-button';
 import { SavedScreen } from './saved-screen';
 
-// The list draws more rows on a timer of its own, which would fire outside `act`.
-jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick', 'queueMicrotask'] });
+async function renderSaved(options?) {
+  const app = await renderInApp(<SavedScreen />, options);
+  // The list draws more rows on a timer of its own, which would fire outside `act`.
+  jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick', 'queueMicrotask'] });
+  return app;
+}
 
 async function press(device, name) {
   await act(async () => fireEvent.press(screen.getByRole('button', { name })));
@@ -14,7 +18,7 @@ async function press(device, name) {
 }
 
 it('saves everything with progress, and offers Retry after three failures', async () => {
-  const { device } = await renderInApp(<SavedScreen />);
+  const { device } = await renderSaved();
   device.server.inject({ status: 503 }, { path: '/observations', times: 1 });
   device.server.inject({ status: 503 }, { path: '/births', times: 3 });
   await press(device, 'Save everything');
@@ -27,7 +31,7 @@ it('saves everything with progress, and offers Retry after three failures', asyn
 });
 
 it("removes by a screen reader's action, and undoes it with no network", async () => {
-  const { device } = await renderInApp(<SavedScreen />);
+  const { device } = await renderSaved();
   await press(device, 'Save everything');
   await act(() => device.setNetwork({ connected: false }));
   const stored = device.disk.get('saved/births');
@@ -41,7 +45,7 @@ it("removes by a screen reader's action, and undoes it with no network", async (
 });
 
 it('says why a saved indicator was retired', async () => {
-  const { device } = await renderInApp(<SavedScreen />, { language: 'pt' });
+  const { device } = await renderSaved({ language: 'pt' });
   await press(device, 'Guardar tudo');
   device.server.publish('births', { retired: true });
   await act(() => device.announce());

@@ -139,6 +139,23 @@ describe('several indicators', () => {
     expect(await data.api.series({ id: 'births', v: '0', etag })).toBeNull();
   });
 
+  it('come fifty to a call, and Sync now rechecks them in turns', async () => {
+    const device = new SimulatedDevice();
+    const { series } = device.server.records;
+    const ids = Array.from({ length: 120 }, (_, index) => `births-${index}`);
+    for (const id of ids) series.set(id, { ...series.get('births'), id });
+    const takeCalls = () =>
+      device.server.calls.splice(0).flatMap(({ path }) => (path.endsWith(SERIES.path) ? path : []));
+    const data = await device.launch();
+    expect(await data.downloads.save(ids)).toBe(true);
+    expect(takeCalls()).toHaveLength(3);
+    for (let turn = 0; turn < 5; turn++) {
+      await device.clock.advance(1000);
+      expect(await data.sync.syncNow()).toBe(true);
+    }
+    expect(takeCalls().sort()).toEqual(ids.map((id) => `/indicators/${id}/observations`).sort());
+  });
+
   it('are fetched one by one when that call fails', async () => {
     const { saving, calls } = await saveAll({ status: 500 });
     expect([await saving, calls().length]).toEqual([true, 4]);
