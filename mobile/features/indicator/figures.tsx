@@ -3,6 +3,7 @@ import type { Selection } from '@miradouro/domain/figures/selection';
 import { summarise } from '@miradouro/domain/figures/summary';
 import { useMemo, type ReactNode } from 'react';
 import { FiguresTable } from '../chart/figures-table';
+import { BelowFold } from './below-fold';
 import { ChartCard } from './chart-card';
 import { Passage } from './passage';
 import { words } from './words';
@@ -21,8 +22,10 @@ export function Figures(props: FiguresProps): ReactNode {
   return (
     <>
       <ChartCard {...props} summary={summary} />
-      <FiguresTable presentation={presentation} />
-      <Passage title={words[language].inWords} text={summary} />
+      <BelowFold>
+        <FiguresTable presentation={presentation} />
+        <Passage title={words[language].inWords} text={summary} />
+      </BelowFold>
     </>
   );
 }

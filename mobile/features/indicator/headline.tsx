@@ -4,7 +4,7 @@ import { formatHeadlineChange } from '@miradouro/domain/figures/headline-change'
 import { statusWords } from '@miradouro/domain/figures/status';
 import { isThisYear } from 'date-fns/isThisYear';
 import { parseISO } from 'date-fns/parseISO';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { BigNumber } from '../../components/big-number';
 import { dotted } from '../../components/dotted';
@@ -14,7 +14,7 @@ import { useLanguage } from '../../lib/i18n/language';
 import { words } from './words';
 
 /** The latest value, its change on a year before, and when the next is due. */
-export function Headline({ indicator }: { indicator: Indicator }): ReactNode {
+export const Headline = memo(function Headline({ indicator }: { indicator: Indicator }): ReactNode {
   const language = useLanguage();
   const { text, marker, unit, period, spoken } = latestFigure(indicator, language);
   const change = formatHeadlineChange(indicator, language);
@@ -48,7 +48,7 @@ export function Headline({ indicator }: { indicator: Indicator }): ReactNode {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   figure: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },

@@ -17,6 +17,7 @@ import { ShareButton } from '../share/share-button';
 import { useRecordUsage } from '../usage/use-record-usage';
 import { ActionRow } from './action-row';
 import { AwaitingSeries } from './awaiting-series';
+import { BelowFold } from './below-fold';
 import { Figures } from './figures';
 import { Headline } from './headline';
 import { Metadata } from './metadata';
@@ -79,7 +80,9 @@ export function IndicatorScreen(): ReactNode {
       ) : (
         <AwaitingSeries result={result} />
       )}
-      <Metadata indicator={indicator} theme={theme} subtheme={subtheme} />
+      <BelowFold>
+        <Metadata indicator={indicator} theme={theme} subtheme={subtheme} />
+      </BelowFold>
     </Screen>
   );
 }

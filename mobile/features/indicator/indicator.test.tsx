@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { SimulatedDevice } from '../../../dev/testing/simulated-device';
 import { renderRoutes } from '../../testing/render';
 import { IndicatorScreen } from './indicator-screen';
@@ -36,7 +36,9 @@ it('keeps the range, view and base in the address', async () => {
   await press('radio', /^Index/);
   await press('button', 'Base period: 2019');
   await press('button', '2023');
-  expect(address()).toContain('/indicator/residents?range=all&view=index&base=2023');
+  await waitFor(() =>
+    expect(address()).toContain('/indicator/residents?range=all&view=index&base=2023'),
+  );
   expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({
     text: '2025: 100.5 (2023 = 100)',
   });
