@@ -51,7 +51,7 @@ export function StatTile({
       <Text variant={figure ? 'small' : 'strong'} numberOfLines={figure ? 2 : 3} style={wording}>
         {name}
       </Text>
-      <Text variant="caption" tone="muted" numberOfLines={1} style={[wording, styles.caption]}>
+      <Text variant="caption" tone="muted" numberOfLines={2} style={[wording, styles.caption]}>
         {caption}
       </Text>
     </Touchable>

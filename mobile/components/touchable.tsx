@@ -3,12 +3,13 @@ import { Link, type Href } from 'expo-router';
 import type { ReactNode } from 'react';
 import {
   Platform,
+  Pressable,
+  View,
   StyleSheet,
   type AccessibilityProps,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
 import { usePalette } from '../lib/theme/palette';
 
 export interface TouchableProps extends AccessibilityProps {
@@ -33,25 +34,44 @@ function pressOnSpace(onPress: () => void): object {
   };
 }
 
+// Not Paper's TouchableRipple, which brings the whole icon font and its list of names with it.
+function Shaded({ children, ...props }: Omit<TouchableProps, 'label' | 'href'>): ReactNode {
+  const { hairline } = usePalette();
+  return (
+    <Pressable {...props}>
+      {({ pressed, hovered }) => (
+        <>
+          {children}
+          {(pressed || hovered) && (
+            <View
+              style={[
+                StyleSheet.absoluteFill,
+                styles.shade,
+                { backgroundColor: hairline, opacity: pressed ? 1 : 0.5 },
+              ]}
+            />
+          )}
+        </>
+      )}
+    </Pressable>
+  );
+}
+
 /** The base of every control: large enough for a thumb, and visibly pressed. */
 export function Touchable({ label, href, style, children, ...props }: TouchableProps): ReactNode {
-  const { hairline } = usePalette();
   const { onPress, disabled } = props;
   const isWebToggle = Platform.OS === 'web' && props['aria-checked'] !== undefined && !disabled;
   const control = (
-    <TouchableRipple
-      borderless
+    <Shaded
       role={href ? 'link' : 'button'}
       aria-label={label}
-      rippleColor={hairline}
-      underlayColor={hairline}
       // A link passes on only a flat style.
       style={StyleSheet.flatten([styles.target, style, disabled && styles.disabled])}
       {...(isWebToggle && onPress && pressOnSpace(onPress))}
       {...props}
     >
-      <>{children}</>
-    </TouchableRipple>
+      {children}
+    </Shaded>
   );
   if (!href || disabled) return control;
   const isExternal = typeof href === 'string' && /^https?:/i.test(href);
@@ -63,6 +83,7 @@ export function Touchable({ label, href, style, children, ...props }: TouchableP
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget },
+  target: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, overflow: 'hidden' },
+  shade: { pointerEvents: 'none' },
   disabled: { opacity: 0.5 },
 });
