@@ -1,7 +1,7 @@
 import { keywordOf } from './grid/sheet';
 import { isRecord } from './json-shape';
 import { parseCube, type Category, type Cube, type Dimension } from './json-stat-cube';
-import { parsePeriod, parseYearPart } from './periods';
+import { namesWholeYear, parsePeriod, parseYearPart } from './periods';
 import type { ReadOptions, SeriesReading } from './reading';
 import { SeriesCollector } from './series/collector';
 import { joinFlags, splitFigure, type Figure } from './series/figure';
@@ -34,11 +34,20 @@ function findTime({ dimensions, role }: Cube): Dimension | undefined {
   );
   return (
     [...dated, ...dimensions].find(({ id }) => role.time.includes(id)) ??
+    // "Year" before "Year of birth" or "Base year".
+    dated.find(({ id, label }) =>
+      [id, label].map(keywordOf).some((name) => TIME_NAME.exec(name)?.[0] === name),
+    ) ??
     dated.findLast(({ id, label }) => TIME_NAME.test(keywordOf(`${id} ${label}`))) ??
     dated.findLast(({ categories }) =>
       categories.every((category) => parsePeriod(writtenPeriod(category))),
     )
   );
+}
+
+function writtenPart({ code, label }: Category): string {
+  if (namesWholeYear(label)) return '';
+  return parseYearPart(label) || !parseYearPart(code) ? label : code;
 }
 
 /** Months or quarters that have a dimension of their own, beside the years. */
@@ -48,7 +57,7 @@ function findYearParts({ dimensions, role }: Cube, time: Dimension): Dimension |
   return dimensions.find(
     ({ id, label, categories }) =>
       (role.time.includes(id) || TIME_NAME.test(keywordOf(`${id} ${label}`))) &&
-      categories.every((category) => parseYearPart(category.label)),
+      categories.some((category) => parseYearPart(writtenPart(category))),
   );
 }
 
@@ -88,9 +97,9 @@ function readCube(
     const [period, offset] = [writtenPeriod(category), index * time.stride];
     const sign = category.label.endsWith('*') ? '*' : '';
     return (
-      parts?.categories.map(({ label }, part) => ({
-        period: `${period} ${label}`,
-        offset: offset + part * parts.stride,
+      parts?.categories.map((part, step) => ({
+        period: `${period} ${writtenPart(part)}`.trim(),
+        offset: offset + step * parts.stride,
         sign,
       })) ?? [{ period, offset, sign }]
     );

@@ -7,19 +7,28 @@ export interface YearPart {
   part: number;
 }
 
-const SPANISH_MONTHS =
-  'enero febrero marzo abril mayo junio julio agosto septiembre octubre noviembre diciembre';
+function monthsIn(language: string, month: 'long' | 'short'): string[] {
+  const { format } = new Intl.DateTimeFormat(language, { month, timeZone: 'UTC' });
+  return Array.from({ length: 12 }, (_, index) => format(Date.UTC(2000, index)));
+}
+
+const MONTH_LISTS = [
+  ...[monthNames.pt, monthNames.en].flatMap((names) => [
+    names,
+    names.map((name) => name.slice(0, 3)),
+  ]),
+  ...['es', 'fr', 'de', 'it'].flatMap((language) => [
+    monthsIn(language, 'long'),
+    monthsIn(language, 'short'),
+  ]),
+];
 
 /** Month numbers by folded name, whole or abbreviated. */
-export const MONTHS: ReadonlyMap<string, number> = new Map([
-  ['sept', 9],
-  ...[monthNames.pt, monthNames.en, SPANISH_MONTHS.split(' ')].flatMap((names) =>
-    names.flatMap((name, index): [string, number][] => [
-      [foldText(name), index + 1],
-      [name.slice(0, 3).toLowerCase(), index + 1],
-    ]),
+export const MONTHS: ReadonlyMap<string, number> = new Map(
+  MONTH_LISTS.flatMap((names) =>
+    names.map((name, index) => [foldText(name).replace('.', ''), index + 1] as const),
   ),
-]);
+);
 
 const ORDINALS = [
   '0?1(?: ?o|st|er)?|i|primeiro|first',
@@ -62,6 +71,11 @@ export function parseYearPart(text: string): YearPart | null {
     ROMAN_QUARTERS.indexOf(words),
   );
   return quarter < 0 ? null : { periodicity: 'quarterly', part: quarter + 1 };
+}
+
+/** The heading of a year's own figure among its quarters or months. */
+export function namesWholeYear(text: string): boolean {
+  return /^(?:total|anual|annual|ano|(?:whole )?year)$/i.test(text);
 }
 
 function periodOf(year: string, part: YearPart | null): string | null {

@@ -35,6 +35,11 @@ function figureIn(cells: Cell[], header: SdmxHeader): Figure {
   return { number, flag: signs.reduce(joinFlags, flag) };
 }
 
+function unitIn(cells: Cell[], header: SdmxHeader): string | undefined {
+  const power = Number(codeIn(textAt(cells, header.multiplier)));
+  return `${nameAt(cells, header.unit)}${power ? ` × 10^${power}` : ''}`.trim() || undefined;
+}
+
 function openSeries(
   collector: SeriesCollector,
   cells: Cell[],
@@ -45,20 +50,16 @@ function openSeries(
   const [dataflow = ''] = textAt(cells, header.structure).split('(', 1);
   return collector.open(
     [dataflow, ...header.dimensions.map((dimension) => textAt(cells, dimension))],
-    () => {
-      const power = Number(codeIn(textAt(cells, header.multiplier)));
-      return {
-        title: textAt(cells, header.title) || dataflow,
-        labels: header.dimensions
-          .flatMap((dimension) => [
-            ...new Set([codeIn(textAt(cells, dimension)), nameAt(cells, dimension)]),
-          ])
-          .filter(Boolean),
-        unit: `${nameAt(cells, header.unit)}${power ? ` × 10^${power}` : ''}`.trim() || undefined,
-        periodicity: PERIODICITY_WORDS.find(codeIn(textAt(cells, header.frequency))),
-        readFlag,
-      };
-    },
+    () => ({
+      title: textAt(cells, header.title) || dataflow,
+      labels: header.dimensions
+        .flatMap((dimension) => [
+          ...new Set([codeIn(textAt(cells, dimension)), nameAt(cells, dimension)]),
+        ])
+        .filter(Boolean),
+      periodicity: PERIODICITY_WORDS.find(codeIn(textAt(cells, header.frequency))),
+      readFlag,
+    }),
   );
 }
 
@@ -99,7 +100,14 @@ export function readSdmxCsv(sheet: Sheet, options: ReadOptions): SeriesReading |
         say((w) => w.deleted),
         origin,
       );
-    } else collector.add(series, period, figureIn(cells, header), origin);
+      return;
+    }
+    const figure = figureIn(cells, header);
+    // Each row states its own unit, and one with no figure may leave it blank.
+    const unit = unitIn(cells, header);
+    if (figure.number !== '' || !series.unit) series.unit = unit;
+    if (figure.number !== '') (series.unitsOfFigures ??= new Set()).add(unit);
+    collector.add(series, period, figure, origin);
   });
   return header ? collector.finish(sheet.delimiter === ',') : null;
 }

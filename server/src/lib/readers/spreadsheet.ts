@@ -16,7 +16,7 @@ import { say } from './words';
 const EXCERPT = { rows: 30, columns: 12, characters: 60 };
 /** Pordata's files all have the same columns, and name their indicator only in a note. */
 const TITLE_NOTE = /^ *(?:indicador|indicator|título|title): *(.+)$/im;
-const METADATA_HEADING = /^meta ?(?:info|data|dados)/;
+const METADATA_HEADING = /^(?:\w+ )?meta ?(?:info|data|dados)/;
 /** A table too wide for one sheet goes on in "Quadro-parte2" or "Q1 (cont.)". */
 const CONTINUATION = /[-_ ]+\(?(?:parte?|cont(?:inuação|inued|\.)?) ?\d*\)?$/i;
 
@@ -76,11 +76,12 @@ function checkRowWidths({ header, body }: Block, { file, delimiter }: Sheet): vo
 
 function layOut(sheet: Sheet, options: ReadOptions): SheetLayout {
   const lines = linesOf(sheet);
+  const firstFigures = lines.findIndex(({ cells }) => cells.slice(1).some(isFigure));
   const metadata = METADATA_HEADING.test(keywordOf(sheet.name))
     ? 0
     : lines.findIndex(
         ({ cells }, index) =>
-          index > 2 && cells.length === 1 && METADATA_HEADING.test(keywordOf(cells[0])),
+          index > firstFigures && cells.length === 1 && METADATA_HEADING.test(keywordOf(cells[0])),
       );
   const candidates = metadata < 0 ? lines : lines.slice(0, metadata);
   spellNumberedParts(candidates.map(({ cells }) => cells));

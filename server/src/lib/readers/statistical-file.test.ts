@@ -74,9 +74,31 @@ describe('JSON-stat', () => {
       ),
     ).toEqual([': 2022-01=1, 2022-02=2, 2023-01=3, 2023-02=4']);
   });
+
+  test('the total of a year among its months', () => {
+    const json = cube({ year: ['2023'], month: ['Total', 'M01', 'M02'] }, { value: [3, 1, 2] });
+    expect(outlineSeries(jsonFile(json))).toEqual([': 2023=3', ': 2023-01=1, 2023-02=2']);
+  });
+
+  test('a base year is not the period', () => {
+    const json = cube({ year: ['2022', '2023'], base_year: ['2015'] }, { value: [1, 2] });
+    expect(outlineSeries(jsonFile(json))).toEqual(['2015: 2022=1, 2023=2']);
+  });
 });
 
 describe('SDMX-CSV', () => {
+  test.each(['EUR,6', 'PTE,3'])('a series that changes to %s is left out', (unit) => {
+    expect(() =>
+      outline('GEO,TIME_PERIOD,OBS_VALUE,UNIT,UNIT_MULT', 'PT,2022,900,EUR,3', `PT,2023,1,${unit}`),
+    ).toThrow(/changes its unit/);
+  });
+
+  test('a restriction given by its name', () => {
+    expect(
+      outline('GEO,TIME_PERIOD,OBS_VALUE,CONF_STATUS', 'PT,2023,1,Not for publication'),
+    ).toEqual(['PT: 2023=null confidential']);
+  });
+
   test('version 1, localised, with codes and names in one cell', () => {
     expect(
       outline(
@@ -94,11 +116,12 @@ describe('SDMX-CSV', () => {
   test('version 2, with a deletion and a multiplier', () => {
     const file = linesFile(
       'STRUCTURE[;],STRUCTURE_ID,ACTION,GEO,TIME_PERIOD,OBS_VALUE,UNIT,UNIT_MULT',
+      'dataflow,A:B(1.0),I,PT,2021,,EUR,',
       'dataflow,A:B(1.0),I,PT,2022,1,EUR,6',
       'dataflow,A:B(1.0),I,PT,2023,2,EUR,6',
       'dataflow,A:B(1.0),D,PT,2023,2,,',
     );
-    expect(outlineSeries(file)).toEqual(['PT: 2022=1']);
+    expect(outlineSeries(file)).toEqual(['PT: 2021=null, 2022=1']);
     expect(readSeries(file)).toMatchObject({
       series: [{ unit: 'EUR × 10^6' }],
       notices: [{ origin: { row: 4 } }],

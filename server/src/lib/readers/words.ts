@@ -34,6 +34,8 @@ export const say = speaker(
         `The column "${name}" has figures with no period, and was left out.`,
       conflict: (series: string, period: string) =>
         `The series "${series}" has different figures for ${period}, and was left out.`,
+      mixedUnits: (series: string) =>
+        `The series "${series}" changes its unit or multiplier, and was left out. Select periods that share one.`,
       deleted: 'This row deletes data at the source. If that data is published here, withdraw it.',
       brokenCalendar: 'The calendar is not complete or not valid. The file may be cut off.',
       noReleases: 'The calendar has no events.',
@@ -85,6 +87,8 @@ export const say = speaker(
       skippedColumn: (name) => `A coluna "${name}" tem valores sem período e ficou de fora.`,
       conflict: (series, period) =>
         `A série "${series}" tem valores diferentes para ${period} e ficou de fora.`,
+      mixedUnits: (series) =>
+        `A série "${series}" muda de unidade ou de multiplicador e ficou de fora. Selecione períodos com a mesma unidade.`,
       deleted: 'Esta linha elimina dados na fonte. Se estiverem publicados aqui, retire-os.',
       brokenCalendar:
         'O calendário está incompleto ou não é válido. O ficheiro pode estar cortado.',

@@ -21,6 +21,7 @@ interface Description extends Pick<ReadSeries, 'title' | 'labels' | 'unit'> {
 /** A series being read. Its periods are still as the file writes them. */
 export interface OpenSeries extends Description {
   observations: ReadObservation[];
+  unitsOfFigures?: Set<ReadSeries['unit']>;
 }
 
 const MOST_NOTICES = 100;
@@ -99,6 +100,10 @@ export class SeriesCollector {
 
   /** Years among quarters or months become a series of their own. */
   private close(id: string, { title, labels, unit, ...opened }: OpenSeries): ReadSeries[] {
+    if ((opened.unitsOfFigures?.size ?? 0) > 1) {
+      this.notify(say((w) => w.mixedUnits(labels.join(' · '))));
+      return [];
+    }
     const sorted = settlePeriods(opened.observations, opened.periodicity, (message) =>
       this.notify(message),
     ).sort((a, b) => Number(a.period > b.period) - Number(a.period < b.period));

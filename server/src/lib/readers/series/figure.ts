@@ -9,7 +9,7 @@ export interface Figure {
 
 const SIGN = String.raw`(?:\([^()]{1,20}\)|\[\w{1,3}\]|[^\s\d()]{1,4})`;
 const SIGNED_NUMBER = new RegExp(
-  String.raw`^((?:${SIGN}\s+|[┴⊥§*]){0,2})([-−+]?\d(?:[\d\s.,']*\d)?(?:[eE][-+]?\d+)?(?:\s?%)?)\s*((?:${SIGN}\s?){0,3})$`,
+  String.raw`^((?:(?![-−–]\s)${SIGN}\s+|[┴⊥§*]){0,2})((?:[-−–+]\s?)?\d(?:[\d\s.,']*\d)?(?:[eE][-+]?\d+)?(?:\s?%)?)\s*((?:${SIGN}\s?){0,3})$`,
 );
 
 export function joinFlags(first: string, second: string): string {

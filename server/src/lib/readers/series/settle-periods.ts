@@ -42,6 +42,12 @@ function periodicityOfNumbers(written: string[]): Periodicity | undefined {
     : undefined;
 }
 
+/** 2009/10 then 2010/11 are school years or seasons, and not October and November. */
+function spansTwoYears({ period }: ReadObservation): boolean {
+  const [, from, to] = /^\d\d(\d\d) ?[-–/] ?(\d\d)$/.exec(period) ?? [];
+  return (Number(from) + 1) % 100 === Number(to);
+}
+
 /**
  * Replaces the periods of one series, as they were written, with ours, and drops what is no period.
  * Dates and bare numbers are decided by the whole series, unless the file states its periodicity.
@@ -51,6 +57,11 @@ export function settlePeriods(
   stated: Periodicity | null | undefined,
   notify: (message: Translated) => void,
 ): ReadObservation[] {
+  const first = observations[0]?.period ?? '';
+  if (observations.every(spansTwoYears) && observations.some(({ period }) => period !== first)) {
+    notify(say((w) => w.skippedPeriod(first)));
+    return [];
+  }
   if (observations.every(({ period }) => PERIOD_PATTERN.test(period))) return observations;
   const written = [...new Set(observations.map(({ period }) => period))];
   const unreadable = written.filter((text) => !describe(text).period);

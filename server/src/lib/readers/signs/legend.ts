@@ -6,14 +6,14 @@ import { SIGN_MEANINGS, type SignMeaning } from './tables';
 export type Legend = Map<string, SignMeaning[]>;
 
 const DESCRIPTIONS: Record<SignMeaning, RegExp> = {
-  confidential: /(?<!nao |not |non.?)confiden[ct]ia|segredo|sigilo/,
+  confidential: /(?<!nao |not |non.?)confiden[ct]ia|segredo|sigilo|not for publication/,
   missing:
     /nao (?:esta )?disponi|indisponi|(?:not |un)available|nao (?:se )?aplica|not applicable|ausencia de valor|missing/,
   provisional: /provisori|provisional|preliminar/,
   estimate: /estimad|estimativ|estimate|previst[oa]|previsao|forecast|imput[ae]/,
   break: /quebra d[ae] serie|break in|series break/,
   final:
-    /definitiv|^final\b|re[c]?tifi[ce]|\brevis[te]|fiabilidade|fiavel|reliab|coeficiente de variacao|coefficient of variation|metade d|than half|negligenciavel|definition differs/,
+    /definitiv|^final\b|^normal value$|re[c]?tifi[ce]|\brevis[te]|fiabilidade|fiavel|reliab|coeficiente de variacao|coefficient of variation|metade d|than half|negligenciavel|definition differs/,
 };
 
 export function meaningsInWords(description: string): SignMeaning[] {

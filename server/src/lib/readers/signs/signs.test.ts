@@ -25,6 +25,8 @@ test.each([
   [undefined, '...', 'null unknown'],
   [undefined, '5 e', '5 unknown'],
   [undefined, '0 ¤', 'null unknown'],
+  [undefined, '- 2,5 Po', '-2.5 provisional'],
+  [undefined, '–2,5 Po', '-2.5 provisional'],
   [undefined, '12-', 'null unknown'],
   [undefined, '１２', '12'],
   [undefined, '25¹', '25 unknown'],
@@ -66,6 +68,16 @@ test('the sign of a period applies to its figures, and a plain footnote does not
   ).toEqual(['Sul: 2020=1 break, 2021=2, 2022=3 estimate, 2023=4 provisional']);
 });
 
+test.each([
+  [[';2022;2023', ';;Po', 'Sul;1;2'], 'Sul: 2022=1, 2023=2 provisional'],
+  [[';2022;2023', ';Definitivo;Dados provisórios', 'Sul;1;2'], 'Sul: 2022=1, 2023=2 provisional'],
+  [[';2023', 'Sul *;2', '* Valores estimados'], 'Sul: 2023=2 estimate'],
+  [[';Sul', '2022', 'Dez;1', '2023 Po', 'Jan;2'], 'Sul: 2022-12=1, 2023-01=2 provisional'],
+  [[';2023 ┴;', ';T2;T1', 'Sul;2;1'], 'Sul: 2023-Q1=1 break, 2023-Q2=2'],
+])('the sign of a heading reaches the figures under it: %j', (lines, expected) => {
+  expect(outlineSeries(linesFile(...lines))).toEqual([expected]);
+});
+
 test('signs in the cell to the right of the value', () => {
   expect(outlineSeries(linesFile(';2022;;2023;', 'Sul;;x;5;&'), { source: 'ine' })).toEqual([
     'Sul: 2022=null, 2023=5 provisional',
@@ -92,6 +104,7 @@ test.each([
     ['Ano;Voos;Comentário', '2022;1;Inclui escalas', '2023;5;Dado confidencial'],
     'null confidential',
   ],
+  [['Ano;Voos;Qualidade', '2022;1;p', '2023;5;c'], 'null confidential'],
   [['Ano;Voos;Flag;Confidencial', '2022;1;p;', '2023;5;;sim'], '5 unknown'],
 ])('no column of signs is passed over: %j', (lines, expected) => {
   expect(lastOf(linesFile(...lines), { source: 'eurostat' })).toBe(expected);

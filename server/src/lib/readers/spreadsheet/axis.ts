@@ -1,16 +1,22 @@
-import { PERIODS_PER_YEAR } from '@miradouro/domain/figures/period';
 import { cellText, isFilled, type Cell } from '../grid/sheet';
+import { namesWholeYear } from '../periods';
 import { remember } from '../remember';
 import { timeIn, type TimeHeading } from './cells';
+import { alignCentredYears, applyYearSigns, carryYears } from './years';
 
 /** What the headings of one row or column say. */
 export interface Heading extends Pick<TimeHeading, 'year' | 'part' | 'period'> {
   labels: string[];
   signs: string[];
+  yearSign?: string;
 }
 
 const MARK = /\s*(\((?:\d{1,2}|\*+|[a-ep]|P[oe]|Pr[oe]|R[vc])\)|[┴⊥]|\*+$)/g;
-const WHOLE_YEAR = /^(?:total|anual|annual|ano|year)$/i;
+/** Numbered and lettered footnotes on a label explain the label, and not its figures. */
+const MARK_OF_FIGURES = /^\((?:p|\w\D+)\)$|^\*/;
+const SIGN_ALONE = /^(?:P[oe]|Pr[oe]|R[vc]|[┴⊥])$/;
+const STATUS_ALONE =
+  /^\(?(?:(?:dados?|valor(?:es)?) )?(?:definitiv|provis[oó]ri|provisional|preliminar)\p{L}{0,2}\)?$/iu;
 
 /** Footnote marks and signs come and go between editions, so they are no part of a label. */
 export const splitLabel = remember((text) => ({
@@ -19,8 +25,12 @@ export const splitLabel = remember((text) => ({
     .replace(/^[-–]$/, '')
     .replace(/\s+/g, ' ')
     .trim(),
-  marks: Array.from(text.matchAll(MARK), ([, mark = '']) => mark),
+  signs: Array.from(text.matchAll(MARK), ([, mark = '']) => mark).filter((mark) =>
+    MARK_OF_FIGURES.test(mark),
+  ),
 }));
+
+const isStatus = remember((text) => SIGN_ALONE.test(text) || STATUS_ALONE.test(text));
 
 /** A heading written once covers the entries after it, for as long as they have subheadings. */
 function spreadHeadings(entries: Cell[][], timeLevels: number[]): void {
@@ -46,38 +56,18 @@ function readHeading(levels: Cell[], timeLevels: number[]): Heading {
       heading.year = time.year ?? heading.year;
       heading.period = time.period ?? heading.period;
       if (heading.part?.periodicity !== 'monthly') heading.part = time.part ?? heading.part;
-      if (time.sign) heading.signs.push(time.sign);
+      if (time.year) heading.yearSign = time.sign;
+      else if (time.sign) heading.signs.push(time.sign);
+    } else if (hasTime(heading) && isStatus(cellText(cell))) {
+      heading.signs.push(cellText(cell));
     } else if (isFilled(cell)) {
-      const { label, marks } = splitLabel(cellText(cell));
-      heading.signs.push(...marks.filter((mark) => /^\((?:p|\w\D+)\)$/.test(mark)));
-      if (label && !heading.labels.includes(label) && !(isTimeLevel && WHOLE_YEAR.test(label)))
+      const { label, signs } = splitLabel(cellText(cell));
+      heading.signs.push(...signs);
+      if (label && !heading.labels.includes(label) && !(isTimeLevel && namesWholeYear(label)))
         heading.labels.push(label);
     }
   });
   return heading;
-}
-
-/** Gives each quarter or month the last year before it. False when that cannot be right. */
-function carryYears(headings: Heading[]): boolean {
-  const yearIn = ({ year, period }: Heading): number | undefined =>
-    year ?? (Number(/\d{4}/.exec(period ?? '')) || undefined);
-  if (!headings.some(({ part }) => part) || !headings.some(yearIn)) return true;
-  const runs = new Map<string, { part: number; step: number }>();
-  let year: number | undefined;
-  return headings.every((heading) => {
-    year = yearIn(heading) ?? year;
-    if (!heading.part || heading.period) return true;
-    heading.year = year;
-    const { part, periodicity } = heading.part;
-    const id = [year, periodicity, ...heading.labels].join('\0');
-    const run = runs.get(id);
-    const step = run ? part - run.part : 0;
-    runs.set(id, { part, step });
-    // December then January under one year: the year was not written where it starts.
-    const wraps =
-      step * (run?.step ?? 0) < 0 || Math.abs(step) === PERIODS_PER_YEAR[periodicity] - 1;
-    return year !== undefined && !wraps;
-  });
 }
 
 /** Tells "Hotels" under Funchal from "Hotels" under Machico, by the last heading that is unique. */
@@ -113,6 +103,7 @@ export function readAxis(
   const everyYearWritten =
     timeLevels.length > 1 &&
     entries.every((levels) => timeLevels.every((level) => isFilled(levels[level])));
+  if (!everyYearWritten) alignCentredYears(entries, timeLevels);
   spreadHeadings(entries, timeLevels);
   const headings = entries.map((levels, entry) =>
     readHeading(
@@ -123,5 +114,7 @@ export function readAxis(
     ),
   );
   if (!headings.some(hasTime)) distinguish(headings);
-  return everyYearWritten || carryYears(headings) ? headings : null;
+  if (!everyYearWritten && !carryYears(headings)) return null;
+  applyYearSigns(headings);
+  return headings;
 }

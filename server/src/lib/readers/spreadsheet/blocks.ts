@@ -1,4 +1,5 @@
-import { isFilled, keywordOf, opensNote, type Cell } from '../grid/sheet';
+import { cellText, isFilled, keywordOf, opensNote, type Cell } from '../grid/sheet';
+import { namesWholeYear } from '../periods';
 import type { HeaderRows } from '../reading';
 import { distinctTexts, isDatum, timeIn } from './cells';
 import {
@@ -31,10 +32,17 @@ export interface Block {
   timeColumns: number[];
 }
 
+/** In "Total, Q1, Q2, Total, Q1, Q2", the periods start at the first total. */
+function firstPeriodColumn({ cells }: Line): number {
+  const first = cells.findIndex(timeIn);
+  const before = cellText(cells[first - 1]);
+  return first > 1 && namesWholeYear(before) && cells.includes(before, first) ? first - 1 : first;
+}
+
 /** The first column that a period heads, or the one after the periods when they run down. */
 export function firstValueColumn({ timeRows, timeColumns }: Block): number {
   if (timeRows.length === 0) return Math.max(0, ...timeColumns) + 1;
-  return Math.min(...timeRows.map(({ cells }) => cells.findIndex(timeIn)));
+  return Math.min(...timeRows.map(firstPeriodColumn));
 }
 
 /** Figures such as 1987 and 2004 look like years, so a second row of years needs more evidence. */

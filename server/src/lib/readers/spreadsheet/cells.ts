@@ -15,6 +15,7 @@ export interface TimeHeading {
   isNumeric: boolean;
 }
 
+const BARE_NUMBER = /^-?\d{1,15}(?:[.,]\d+)?$/;
 const SIGNED_HEADING =
   /^([┴⊥*]*)\s*(.+?)\s*((?:\([^()]+\)|\[\w+\]|(?<=[\s\d])\p{L}{1,3}|[*&§┴⊥\p{No}]+|\/\/)?)$/u;
 
@@ -40,12 +41,14 @@ const timeInText = remember((text) => {
 
 export function timeIn(cell: Cell | undefined): TimeHeading | null {
   const text = cellText(cell);
-  const isPlainFigure = /^-?\d+(?:[.,]\d+)?$/.test(text) && !/^[12]\d{3}(?:\d\d|\.0)?$/.test(text);
+  const isPlainFigure = BARE_NUMBER.test(text) && !/^[12]\d{3}(?:\d\d|\.0)?$/.test(text);
   return text === '' || text.length > 50 || isPlainFigure ? null : timeInText(text);
 }
 
-export function isFigure(cell: Cell | undefined): boolean {
-  return splitFigure(cell).number !== '';
+const holdsNumber = remember((text) => splitFigure(text).number !== '');
+
+export function isFigure(cell: Cell = ''): boolean {
+  return typeof cell !== 'string' || BARE_NUMBER.test(cell) || holdsNumber(cell);
 }
 
 /** A figure that cannot be a period. */

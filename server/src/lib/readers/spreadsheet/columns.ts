@@ -23,13 +23,19 @@ const CODE_HEADING =
   /\b(?:cod|code|codigo|geocod|id|dico|dicofre|dtmn)\b|^(?:nuts|cae|nace|idade|age|decimals)$/;
 const LONGEST_SIGN = 5;
 
-/** Under any heading: words for statuses, or short marks on only some of the rows. */
+/** Not the letters that as often stand for a sex, a unit or a frequency. */
+const USUAL_SIGN = /^(?:[bcep]{1,3}|P[oe]|Pr[oe]|R[vc]|[&*§┴⊥…]|\/\/|\.{3})$/;
+
+/** Under any heading: words for statuses, or short marks that are usual or on only some rows. */
 function looksLikeSigns(cells: Cell[], rowCount: number): boolean {
   const texts = distinctTexts(cells);
   const meanings = texts.map(meaningsInWords);
   if (meanings.flat().includes('confidential') || meanings.every(({ length }) => length > 0))
     return true;
-  return cells.length < rowCount && texts.every(({ length }) => length <= 3);
+  return (
+    texts.every(({ length }) => length <= 3) &&
+    (cells.length < rowCount || texts.some((text) => USUAL_SIGN.test(text)))
+  );
 }
 
 /** Short texts may be signs that we do not know, so they do not count against the figures. */

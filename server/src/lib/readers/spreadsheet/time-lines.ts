@@ -14,11 +14,19 @@ function strayNumbers(cells: Cell[]): number {
     .length;
 }
 
+/** T1 beside T0 is a size of dwelling, IV beside V is a section, and I, II, I, II are half-years. */
+function onlyLooksLikeQuarters(cells: Cell[]): boolean {
+  return (
+    cells.some((cell) => /^T[05]\b/.test(cellText(cell))) ||
+    (cells.includes('IV') && cells.includes('V')) ||
+    (cells.indexOf('II') < cells.lastIndexOf('II') && !cells.includes('III'))
+  );
+}
+
 /** How much a row or column looks like a run of periods. Zero when it is not one. */
 function runScore(cells: Cell[]): number {
   const times = timesIn(cells);
-  // Beside T0 or T5, T1 to T4 are sizes of dwellings.
-  if (times.length === 0 || cells.some((cell) => /^T[05]\b/.test(cellText(cell)))) return 0;
+  if (times.length === 0 || onlyLooksLikeQuarters(cells)) return 0;
   if (times.length * 4 < cells.slice(cells.findIndex(timeIn)).filter(isFilled).length) return 0;
   let [score, lastStep] = [1, NaN];
   times.forEach(({ year, part, period, isNumeric }, index) => {
@@ -148,7 +156,22 @@ export function findOrientation(allRows: Cell[][]): Orientation | null {
   const [row] = bestFirst(
     rows.map((cells, position) => ({ position, cells, score: rowScore(cells) })),
   );
-  const [column, ...otherColumns] = bestFirst(columnRuns(rows));
+  const isHeadedYear = ({ position }: Run): boolean =>
+    rows
+      .slice(0, HEADER_ROWS)
+      .some((cells) => /\b(?:anos?|years?)$/.test(keywordOf(cells[position])));
+  const runs = bestFirst(columnRuns(rows));
+  // Counts near 2000 may run more evenly than the years to their left.
+  const areCounts = (run: Run): boolean =>
+    hasOnlyYears(run) &&
+    !isHeadedYear(run) &&
+    runs.some(
+      (left) =>
+        left.position < run.position &&
+        isHeadedYear(left) &&
+        new Set(left.cells).size === left.cells.length,
+    );
+  const [column, ...otherColumns] = runs.filter((run) => !areCounts(run));
   if (!column) return row ? { across: true, timeColumns: [] } : null;
   if (row) {
     const start = row.cells.findIndex(timeIn);
@@ -158,10 +181,6 @@ export function findOrientation(allRows: Cell[][]): Orientation | null {
     if (row.score > column.score || (row.score === column.score && start > 0))
       return { across: true, timeColumns: [] };
   }
-  const isHeadedYear = ({ position }: Run): boolean =>
-    rows
-      .slice(0, HEADER_ROWS)
-      .some((cells) => /\b(?:anos?|years?)$/.test(keywordOf(cells[position])));
   const companions = otherColumns.filter((other) =>
     hasOnlyYears(other)
       ? !hasOnlyYears(column) && (other.position < column.position || isHeadedYear(other))
