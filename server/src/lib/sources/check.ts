@@ -4,6 +4,7 @@ import { pool } from '../db/pool';
 import { Throttled } from '../fetchers/download';
 import { log } from '../log';
 import { describeProblem, InputError } from '../problems';
+import { awaitingConfidentiality } from './news';
 import { DUE_AT, getSource, type Source } from './store';
 import { takeReply, type Taken } from './take-reply';
 import { sayOfSource } from './words';
@@ -29,6 +30,17 @@ function failed(error: unknown): Taken {
   return {
     state: error instanceof Throttled ? 'throttled' : 'failed',
     report: [...causes, sayOfSource((w) => w.nothingChanged)],
+  };
+}
+
+/** Hiding a figure erases it, so a source that waits cannot do so. It asks on every check instead. */
+async function withReminder(source: Source, taken: Taken): Promise<Taken> {
+  const ids = await awaitingConfidentiality(source);
+  if (ids.length === 0) return taken;
+  return {
+    ...taken,
+    state: taken.state === 'working' ? 'question' : taken.state,
+    report: [sayOfSource((w) => w.stillPublic(ids.join(', '))), ...taken.report],
   };
 }
 
@@ -69,7 +81,8 @@ export async function checkSource(id: number, when: 'now' | 'if due'): Promise<J
   try {
     const source = await getSource(id);
     const taken = source && (await takeReply(source).catch(failed));
-    return source && taken && (await record(source, taken, claim.startedAt));
+    if (!source || !taken) return undefined;
+    return await record(source, await withReminder(source, taken), claim.startedAt);
   } finally {
     await pool().query('update sources set claimed_until = null where id = $1', [id]);
   }

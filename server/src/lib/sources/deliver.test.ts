@@ -150,6 +150,19 @@ test('a figure that the source makes confidential is hidden at once, even beside
   expect(await drafted()).toEqual(['open nights 2020-02 110', 'open nights 2020-03 120']);
 });
 
+test('a source that waits keeps asking while a figure that it hides is still public', async () => {
+  const choices = { source: 'ine' as const, signs: {}, headerRows: [] };
+  await follow({ automatic: false, selection: { choices } });
+  const asks = { outcome: 'failed', message: { en: expect.stringContaining('stays public') } };
+  expect(await check(table('2020-02;...;20'))).toMatchObject(asks);
+  expect(await check()).toMatchObject(asks);
+
+  const reason = { pt: 'Segredo estatístico', en: 'Statistical secrecy' };
+  await publishDraft(await firstDraft(), { actor: STAFF, reason });
+  expect(await figures('nights')).toEqual({ '2020-01': 100, '2020-02': null });
+  expect(await check()).toMatchObject({ outcome: 'unchanged' });
+});
+
 test('a figure with an unknown sign is stored nowhere until staff answer', async () => {
   const id = await follow();
   const run = await check(table('2020-02;111;20', '2020-03;123 w;'));

@@ -72,6 +72,19 @@ export async function findNews(source: Source, figures: ObservationInput[]): Pro
   return rows;
 }
 
+/** The indicators with a figure that stays public until staff publish the source's draft. */
+export async function awaitingConfidentiality({ id }: Source): Promise<string[]> {
+  const { rows } = await pool().query<{ id: string }>(
+    `select distinct indicator_id as id from sources s
+       join drafts on drafts.id = review_draft_id and drafts.state = 'open'
+       join draft_observations d on draft_id = drafts.id and d.status = 'confidential'
+       join observations o using (indicator_id, period)
+     where s.id = $1 and o.value is not null order by 1`,
+    [id],
+  );
+  return rows.map((row) => row.id);
+}
+
 export async function recordAsSaid(source: Source, news: News[]): Promise<void> {
   await pool().query(
     `insert into source_figures

@@ -64,6 +64,8 @@ export const sayOfSource = speaker(
       slips: (ids: string) => `A figure looks like a slip in: ${ids}.`,
       overrules: (ids: string) =>
         `The source differs from what staff published or drafted in: ${ids}.`,
+      stillPublic: (ids: string) =>
+        `The source now marks a published figure as confidential (${ids}). It stays public until the draft is published.`,
       nothingNew: 'Nothing new.',
       nothingChanged: 'Nothing was changed.',
       fault: 'Something went wrong on this server. The next check tries again.',
@@ -94,6 +96,8 @@ export const sayOfSource = speaker(
         `As alterações a ${count === 1 ? '1 indicador' : `${count} indicadores`} aguardam num rascunho.`,
       slips: (ids) => `Há um valor que parece um lapso em: ${ids}.`,
       overrules: (ids) => `A fonte difere do que a equipa publicou ou preparou em: ${ids}.`,
+      stillPublic: (ids) =>
+        `A fonte passou a marcar como confidencial um valor publicado (${ids}). Continua público até o rascunho ser publicado.`,
       nothingNew: 'Nada de novo.',
       nothingChanged: 'Nada foi alterado.',
       fault: 'Ocorreu um erro neste servidor. A próxima verificação tenta de novo.',
