@@ -93,6 +93,15 @@ describe('a saved indicator', () => {
     expect([savedState(data, 'births'), savedFigures(data, 'births')]).toEqual(['retired', null]);
   });
 
+  it('does not fail a sync when a restored server no longer has it', async () => {
+    const { device, data, server } = await deviceWithBirths();
+    server.records.series.delete('births');
+    server.publish('residents', {});
+    await device.announce();
+    expect(await data.downloads.revalidate(['births'])).toBe(true);
+    expect(savedFigures(data, 'births')).toEqual(ORIGINAL);
+  });
+
   it.each(['{"version":1,"da', '{"version":2,"data":{}}', 'null'])(
     'is pending, then fetched again, when its entry reads %s',
     async (text) => {

@@ -67,6 +67,8 @@ export function createDownloads(parts: Parts): Downloads {
   }
 
   function isOutdated(id: string): boolean {
+    // A server restored from a backup may lack it. It is kept for when it is published again.
+    if (published.store.getState().catalog?.indicatorById.has(id) === false) return false;
     const state = stateOf(id);
     return state === 'pending' || state === 'stale' || state === 'failed';
   }
