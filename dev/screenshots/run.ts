@@ -1,6 +1,6 @@
 import { join } from 'node:path';
 import { openBrowser } from '../../bench/support/browser';
-import { openDataset } from '../../bench/support/datasets';
+import { dropDatasets, openDataset } from '../../bench/support/datasets';
 import { PROJECT_ROOT } from '../scripts';
 import { photographApp } from './app';
 import { photographDesk } from './desk';
@@ -13,4 +13,5 @@ try {
 } finally {
   await browser.close();
   await site.close();
+  await dropDatasets();
 }
