@@ -18,7 +18,10 @@ async function withServer<T>(work: (client: pg.Client, address: string) => Promi
     try {
       await client.connect();
     } catch (error) {
-      reason = (error as Error).message;
+      const { message, code = '' } = error as NodeJS.ErrnoException;
+      reason = message || code;
+      // After a refused password the socket stays open, and would keep the process alive.
+      await client.end();
       continue;
     }
     return work(client, address).finally(() => client.end());
@@ -26,19 +29,45 @@ async function withServer<T>(work: (client: pg.Client, address: string) => Promi
   throw new Error(`${NO_SERVER} (${reason})`);
 }
 
-/** Creates the database unless it exists, and returns its address. */
-export function ensureDatabase(name: string, template = 'template0'): Promise<string> {
+/** Fails, saying what to set, unless a server lets us in and lets us create databases. */
+export function checkPostgres(): Promise<void> {
+  return withServer(async (client) => {
+    const able = await client.query(
+      'select from pg_roles where rolname = current_user and (rolcreatedb or rolsuper)',
+    );
+    if (able.rowCount === 0) throw new Error(`${NO_SERVER} (This login may not create them.)`);
+  });
+}
+
+function addressOf(name: string, server: string): string {
+  return Object.assign(new URL(server), { pathname: name }).href;
+}
+
+function createDatabase(name: string, template = 'template0'): Promise<string> {
+  return withServer(async (client, address) => {
+    await client.query(`create database ${name} template ${template} encoding 'UTF8'`);
+    return addressOf(name, address);
+  });
+}
+
+async function dropDatabase(name: string): Promise<void> {
+  await withServer((client) => client.query(`drop database if exists ${name} with (force)`));
+}
+
+/** Gives a database's address. A new one takes its name only once `fill` has finished with it. */
+export function ensureDatabase(
+  name: string,
+  fill: (address: string) => Promise<unknown>,
+): Promise<string> {
   return withServer(async (client, address) => {
     const existing = await client.query('select from pg_database where datname = $1', [name]);
     if (existing.rowCount === 0) {
-      await client.query(
-        `create database ${pg.escapeIdentifier(name)}
-         template ${pg.escapeIdentifier(template)} encoding 'UTF8'`,
-      );
+      const unfinished = `${name}_unfinished`;
+      await dropDatabase(unfinished);
+      await fill(await createDatabase(unfinished));
+      await client.query(`alter database ${unfinished} rename to ${name}`);
     }
-    const url = new URL(address);
-    url.pathname = name;
-    return url.href;
+    return addressOf(name, address);
   });
 }
 
@@ -50,11 +79,5 @@ export interface ThrowawayDatabase {
 
 export async function createThrowawayDatabase(template?: string): Promise<ThrowawayDatabase> {
   const name = `miradouro_test_${randomBytes(6).toString('hex')}`;
-  return {
-    name,
-    url: await ensureDatabase(name, template),
-    drop: async () => {
-      await withServer((client) => client.query(`drop database if exists ${name} with (force)`));
-    },
-  };
+  return { name, url: await createDatabase(name, template), drop: () => dropDatabase(name) };
 }

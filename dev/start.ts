@@ -1,7 +1,8 @@
 import concurrently from 'concurrently';
+import getPort from 'get-port';
 import { networkInterfaces } from 'node:os';
 import { DEV_AUTH_SECRET, DEV_LOGINS } from './logins';
-import { ensureDatabase } from './postgres';
+import { checkPostgres, ensureDatabase } from './postgres';
 import { PROJECT_ROOT, runScript } from './scripts';
 
 const serverPort = process.env.PORT ?? '3000';
@@ -23,25 +24,45 @@ function printAddresses(): void {
 `);
 }
 
-const databaseUrl = await ensureDatabase('miradouro_dev').catch((error: Error) => {
+async function checkPort(setting: string, port: string): Promise<void> {
+  if ((await getPort({ port: Number(port) })) !== Number(port)) {
+    throw new Error(`Port ${port} is not free. Stop what uses it, or set ${setting} to another.`);
+  }
+}
+
+function serverEnv(databaseUrl: string): Record<string, string> {
+  return {
+    NODE_ENV: 'development',
+    DATABASE_URL: databaseUrl,
+    PORT: serverPort,
+    PUBLIC_URL: `http://localhost:${serverPort}`,
+    AUTH_SECRET: DEV_AUTH_SECRET,
+  };
+}
+
+async function prepare(): Promise<string> {
+  await checkPort('PORT', serverPort);
+  await checkPort('APP_PORT', appPort);
+  await checkPostgres();
+  return ensureDatabase('miradouro_dev', (address) => {
+    console.log('Loading the sample data…');
+    return runScript('dev/seed.ts', [], { env: serverEnv(address) });
+  });
+}
+
+const databaseUrl = await prepare().catch((error: Error) => {
   console.error(error.message);
   process.exit(1);
 });
-const serverEnv = {
-  NODE_ENV: 'development',
-  DATABASE_URL: databaseUrl,
-  PORT: serverPort,
-  PUBLIC_URL: `http://localhost:${serverPort}`,
-  AUTH_SECRET: DEV_AUTH_SECRET,
-};
-
-console.log('Preparing the development database…');
-await runScript('dev/seed.ts', [], { env: serverEnv });
 printAddresses();
 
 const { result } = concurrently(
   [
-    { name: 'server', command: 'node --import tsx server/src/main.ts', env: serverEnv },
+    {
+      name: 'server',
+      command: 'node --import tsx server/src/main.ts',
+      env: serverEnv(databaseUrl),
+    },
     {
       name: 'app',
       command: `npm run --silent app -w dev -- --port ${appPort}`,
