@@ -1,3 +1,4 @@
+import { DEFAULT_APP_IDENTIFIER } from '@miradouro/domain/phone-app';
 import proxyaddr from 'proxy-addr';
 import { z } from 'zod';
 
@@ -30,6 +31,22 @@ const environmentSchema = z.object({
   TRUSTED_PROXIES: commaList.refine(areAddressRanges),
   SOURCE_ALLOWED_HOSTS: commaList,
   LOG_LEVEL: z.enum(LOG_LEVELS).default('info'),
+  APP_IDENTIFIER: z
+    .string()
+    .regex(/^[a-z]\w*(\.[a-z]\w*)+$/i)
+    .default(DEFAULT_APP_IDENTIFIER),
+  APPLE_TEAM_ID: z
+    .string()
+    .regex(/^[A-Z\d]{10}$/)
+    .optional(),
+  ANDROID_FINGERPRINTS: commaList.pipe(
+    z.array(
+      z
+        .string()
+        .toUpperCase()
+        .regex(/^([\dA-F]{2}:){31}[\dA-F]{2}$/),
+    ),
+  ),
 });
 export type Settings = z.infer<typeof environmentSchema>;
 
@@ -42,6 +59,10 @@ const EXPECTED: Record<keyof Settings, string> = {
   TRUSTED_PROXIES: 'a list of addresses or ranges, such as 127.0.0.1,10.0.0.0/8',
   SOURCE_ALLOWED_HOSTS: 'a list of host names',
   LOG_LEVEL: `one of ${LOG_LEVELS.join(', ')}`,
+  APP_IDENTIFIER: `the phone app's identifier, such as ${DEFAULT_APP_IDENTIFIER}`,
+  APPLE_TEAM_ID: 'the ten capital letters and digits of your Apple team ID',
+  ANDROID_FINGERPRINTS:
+    'a list of SHA-256 fingerprints, each 32 pairs of digits with colons between',
 };
 
 /** The environment's settings. An empty one counts as not set. Errors never quote a value. */

@@ -84,7 +84,11 @@ test("a page's nonce is the server's own, and new each time", async () => {
 });
 
 test('a form is taken from this site, and refused from another', async () => {
-  const post = (Origin) => get('/admin', { method: 'POST', headers: { Origin } });
+  const post = (Origin) =>
+    get('/admin', {
+      method: 'POST',
+      headers: { Origin, 'Content-Type': 'application/x-www-form-urlencoded' },
+    });
   expect((await post(endpoint.origin)).status).toBe(200);
   expect((await post('https://other.example')).status).toBe(403);
   expect((await post('null')).status).toBe(403);

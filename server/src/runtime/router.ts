@@ -1,6 +1,7 @@
 import type { IncomingMessage, RequestListener, ServerResponse } from 'node:http';
 import { asProblem, HttpProblem } from '../lib/http/problem';
 import { admitApiCall } from './api-gate';
+import { checkedForm } from './checked-form';
 import { forwardingFilter } from './forwarding';
 import { PUBLIC_READS } from './public-reads';
 import { allowOwnScripts, protectData, protectPage } from './security-headers';
@@ -12,6 +13,7 @@ interface Destinations {
   next: Handler;
   webApp: Handler;
   changes: Handler;
+  wellKnown: Handler;
 }
 
 const API = /^\/api(\/|$)/;
@@ -30,14 +32,6 @@ function checkPath(path: string): void {
   }
 }
 
-// Next.js makes the same check for its actions, but answers with a 500.
-function checkOrigin({ headers }: IncomingMessage): void {
-  const host = headers['x-forwarded-host'] ?? headers.host;
-  if (headers.origin !== undefined && headers.origin.replace(/^https?:\/\//, '') !== host) {
-    throw new HttpProblem(403, 'This form was sent from another site.');
-  }
-}
-
 function sendProblem(response: ServerResponse, error: unknown): void {
   const { status, headers, body } = asProblem(error);
   if (response.headersSent) response.destroy();
@@ -46,7 +40,7 @@ function sendProblem(response: ServerResponse, error: unknown): void {
 
 /** Hands each request to the API, a page that Next.js renders, or the app's web build. */
 export function router(
-  { next, webApp, changes }: Destinations,
+  { next, webApp, changes, wellKnown }: Destinations,
   trustedProxies: string[],
 ): RequestListener {
   const filterForwarding = forwardingFilter(trustedProxies);
@@ -65,12 +59,12 @@ export function router(
       return (call.operation === 'streamChanges' ? changes : next)(request, response);
     }
     protectPage(response);
+    if (path.startsWith('/.well-known/')) return wellKnown(request, response);
     if (!RENDERED_BY_NEXT.test(path) || !KNOWN_METHODS.includes(method)) {
       return webApp(request, response);
     }
-    if (method === 'POST') checkOrigin(request);
     allowOwnScripts(request, response);
-    return next(request, response);
+    return next(method === 'POST' ? await checkedForm(request) : request, response);
   }
 
   return (request, response) => {

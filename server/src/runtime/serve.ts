@@ -7,6 +7,7 @@ import { pool } from '../lib/db/pool';
 import { log } from '../lib/log';
 import { publicStore } from '../lib/public/store';
 import type { Settings } from '../lib/settings';
+import { appLinks } from './app-links';
 import { ChangeStream } from './change-stream';
 import { startJobs } from './jobs';
 import { router } from './router';
@@ -29,7 +30,8 @@ async function reachDatabase(): Promise<void> {
     });
 }
 
-export async function serve({ PORT, HOST, TRUSTED_PROXIES }: Settings): Promise<void> {
+export async function serve(settings: Settings): Promise<void> {
+  const { PORT, HOST, TRUSTED_PROXIES } = settings;
   await reachDatabase();
   await migrate();
   const dev = process.env.NODE_ENV === 'development';
@@ -54,6 +56,7 @@ export async function serve({ PORT, HOST, TRUSTED_PROXIES }: Settings): Promise<
         next: app.getRequestHandler(),
         webApp: webBuild(WEB_BUILD),
         changes: (_request, response) => changes.open(response),
+        wellKnown: appLinks(settings),
       },
       TRUSTED_PROXIES,
     ),
