@@ -132,6 +132,13 @@ describe('periods down', () => {
     ]);
   });
 
+  test('a unit after the value sets its series apart', () => {
+    expect(outline('Ano;PIB;Unidade', '2001;200;contos', '2002;1000;euros')).toEqual([
+      'contos/PIB: 2001=200',
+      'euros/PIB: 2002=1000',
+    ]);
+  });
+
   test('tables side by side each keep their own periods', () => {
     expect(outline('Ano;Pesca;;Ano;Vinho', '2020;1;;2022;3', '2021;2;;2023;4')).toEqual([
       'Pesca: 2020=1, 2021=2',

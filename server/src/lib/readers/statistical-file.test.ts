@@ -124,7 +124,7 @@ describe('SDMX-CSV', () => {
     expect(outlineSeries(file)).toEqual(['PT: 2021=null, 2022=1']);
     expect(readSeries(file)).toMatchObject({
       series: [{ unit: 'EUR × 10^6' }],
-      notices: [{ origin: { row: 4 } }],
+      notices: [{ origin: { row: 5 } }],
     });
   });
 

@@ -8,18 +8,26 @@ const DECORATION = /("[^"]*"|\\.)|\[[^\]]*\]|[_*]./g;
 /** Excel keeps 15 significant digits. The rest is binary noise. */
 const EXCEL_DIGITS = 15;
 
+/** As in `[<3]"…";0`, which hides the counts below three. */
+function conditionIn(section: string): ((stored: number) => boolean) | undefined {
+  const [, operator, limit] = /\[([<>=]{1,2}) ?(-?[\d.]+)\]/.exec(section) ?? [];
+  if (!operator) return undefined;
+  return (stored) => operator.includes('<=>'.charAt(Math.sign(stored - Number(limit)) + 1));
+}
+
 const describeFormat = remember((format) => {
-  const pattern = format.replace(DECORATION, '$1');
-  const codes = pattern.replace(LITERALS, '').toLowerCase();
+  const codes = format.replace(DECORATION, '$1').replace(LITERALS, '').toLowerCase();
   const thousands = /[0#](,+)(?:[^0#,]|$)/.exec(codes)?.[1]?.length ?? 0;
   return {
     codes,
     isDate: Boolean(SSF.is_date(format)),
     scale: (codes.includes('%') ? 100 : 1) / 1000 ** thousands,
-    /** For positive numbers, negative numbers and zero. */
-    sections: pattern.split(/;(?=(?:[^"]*"[^"]*")*[^"]*$)/).map((section) => {
+    /** For positive numbers, negative numbers and zero, unless they have conditions of their own. */
+    sections: format.split(/;(?=(?:[^"]*"[^"]*")*[^"]*$)/).map((written) => {
+      const section = written.replace(DECORATION, '$1');
       const digits = section.replace(LITERALS, '');
       return {
+        condition: conditionIn(written),
         showsNumber: /[0#]|general|@/i.test(digits),
         showsZero: /0|general|@/i.test(digits),
         sign: section
@@ -47,7 +55,10 @@ export function formattedCell(stored: number, format: string, date1904: boolean)
   if (isDate) return dateCell(stored, codes, date1904);
   const scaled = stored * scale;
   const value = Number.isInteger(scaled) ? scaled : Number(scaled.toPrecision(EXCEL_DIGITS));
-  const own = value > 0 ? undefined : sections[value < 0 ? 1 : 2];
+  const bySign = value > 0 ? undefined : sections[value < 0 ? 1 : 2];
+  const own = sections[0]?.condition
+    ? sections.find(({ condition }) => condition?.(stored) ?? true)
+    : bySign;
   const section = own ?? sections[0];
   if (!section) return value;
   const { showsNumber, showsZero, sign } = section;

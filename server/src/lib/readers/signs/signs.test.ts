@@ -98,6 +98,20 @@ test('signs in number formats', () => {
   ]);
 });
 
+test.each(['[<3]"…";0', '[>=3]0;"…"', '[=0]"-";[<=2]"…";#,##0'])(
+  'the format %s hides small counts',
+  (format) => {
+    const rows = [
+      ['Ano', 'Firmas'],
+      [2022, formatted(2, format)],
+      [2023, formatted(3, format)],
+    ];
+    expect(outlineSeries(workbookFile({ Q: rows }), { source: 'ine' })).toEqual([
+      'Q/Firmas: 2022=null confidential, 2023=3',
+    ]);
+  },
+);
+
 test.each([
   [['Ano;Voos;Qualidade', '2022;1;', '2023;5;c'], 'null confidential'],
   [

@@ -2,7 +2,8 @@ import { cellText, isFilled, type Cell } from '../grid/sheet';
 import { namesWholeYear } from '../periods';
 import { remember } from '../remember';
 import { timeIn, type TimeHeading } from './cells';
-import { alignCentredYears, applyYearSigns, carryYears } from './years';
+import { alignCentredHeadings } from './centred';
+import { applyYearSigns, carryYears } from './years';
 
 /** What the headings of one row or column say. */
 export interface Heading extends Pick<TimeHeading, 'year' | 'part' | 'period'> {
@@ -103,7 +104,7 @@ export function readAxis(
   const everyYearWritten =
     timeLevels.length > 1 &&
     entries.every((levels) => timeLevels.every((level) => isFilled(levels[level])));
-  if (!everyYearWritten) alignCentredYears(entries, timeLevels);
+  alignCentredHeadings(entries);
   spreadHeadings(entries, timeLevels);
   const headings = entries.map((levels, entry) =>
     readHeading(

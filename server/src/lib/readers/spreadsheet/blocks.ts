@@ -1,7 +1,6 @@
-import { cellText, isFilled, keywordOf, opensNote, type Cell } from '../grid/sheet';
-import { namesWholeYear } from '../periods';
+import { isFilled, keywordOf, opensNote, type Cell } from '../grid/sheet';
 import type { HeaderRows } from '../reading';
-import { distinctTexts, isDatum, timeIn } from './cells';
+import { distinctTexts, isDatum, isPlainFigure, timeIn } from './cells';
 import {
   findOrientation,
   rowScore,
@@ -9,6 +8,8 @@ import {
   timesIn,
   type Orientation,
 } from './time-lines';
+
+const LONGEST_GROUP = 100;
 
 /** A row with its number, from 1. */
 export interface Line {
@@ -32,17 +33,18 @@ export interface Block {
   timeColumns: number[];
 }
 
-/** In "Total, Q1, Q2, Total, Q1, Q2", the periods start at the first total. */
-function firstPeriodColumn({ cells }: Line): number {
-  const first = cells.findIndex(timeIn);
-  const before = cellText(cells[first - 1]);
-  return first > 1 && namesWholeYear(before) && cells.includes(before, first) ? first - 1 : first;
-}
-
 /** The first column that a period heads, or the one after the periods when they run down. */
-export function firstValueColumn({ timeRows, timeColumns }: Block): number {
+export function firstValueColumn({ header, timeRows, timeColumns }: Block): number {
   if (timeRows.length === 0) return Math.max(0, ...timeColumns) + 1;
-  return Math.min(...timeRows.map(firstPeriodColumn));
+  let start = Math.min(...timeRows.map(({ cells }) => cells.findIndex(timeIn)));
+  const end = Math.max(...timeRows.map(({ cells }) => cells.findLastIndex(timeIn)));
+  // A centred period has columns to its left, whose headings return under the next one.
+  const returns = ({ cells }: Line): boolean =>
+    start > 1 &&
+    isFilled(cells[start - 1]) &&
+    cells.slice(start + 1, end).includes(cells[start - 1] ?? '');
+  while (header.slice(-1).some(returns)) start--;
+  return start;
 }
 
 /** Figures such as 1987 and 2004 look like years, so a second row of years needs more evidence. */
@@ -74,11 +76,26 @@ function isDataAcross(line: Line, block: Block, following: Line[]): boolean {
   return hasLabel(line) || !following.some((next) => hasLabel(next) && hasData(next));
 }
 
-function isDataDown({ cells }: Line, { timeColumns, body }: Block): boolean {
+/** A row of data above the first period, which is centred: its label returns under the next one. */
+function opensCentredPeriod({ row, cells }: Line, following: Line[]): boolean {
+  const label = cells.findIndex(isPlainFigure) - 1;
+  if (!isFilled(cells[label])) return false;
+  const end = following.findIndex(
+    (next, index) => next.row !== row + index + 1 || !next.cells.some(isDatum),
+  );
+  return following
+    .slice(0, end < 0 ? undefined : end)
+    .some((next) => next.cells[label] === cells[label]);
+}
+
+function isDataDown(line: Line, { timeColumns, body }: Block, following: Line[]): boolean {
+  const { cells } = line;
   const isDated = timeColumns.some((column) => timeIn(cells[column]));
-  return body.length > 0
-    ? isDated || cells.some(isDatum)
-    : isDated && cells.filter(isFilled).length > 1;
+  if (body.length > 0) return isDated || cells.some(isDatum);
+  if (isDated) return cells.filter(isFilled).length > 1;
+  return (
+    timeColumns.some((column) => !isFilled(cells[column])) && opensCentredPeriod(line, following)
+  );
 }
 
 /** Tells the header of a further table from the heading of a section. */
@@ -137,7 +154,11 @@ function splitBlocks(lines: Line[], { across, timeColumns }: Orientation): Block
     } else if (
       across
         ? isDataAcross(line, block, lines.slice(index + 1, index + 5))
-        : isDataDown(line, block)
+        : isDataDown(
+            line,
+            block,
+            block.body.length > 0 ? [] : lines.slice(index + 1, index + LONGEST_GROUP),
+          )
     ) {
       if (
         !across &&

@@ -21,6 +21,7 @@ const SIGN_HEADING =
   /^(?:\d+ )?(?:simbolos?|sina(?:l|is)(?: convenciona\w+)?|signs?|symbols?|(?:obs )?(?:flags?|status)(?: and footnotes)?|estado|notas?|notes?|obs|observacoes)$|^conf(?:iden| status)/;
 const CODE_HEADING =
   /\b(?:cod|code|codigo|geocod|id|dico|dicofre|dtmn)\b|^(?:nuts|cae|nace|idade|age|decimals)$/;
+const UNIT_HEADING = /^(?:unidades?|units?|escala|scale)\b/;
 const LONGEST_SIGN = 5;
 
 /** Not the letters that as often stand for a sex, a unit or a frequency. */
@@ -118,7 +119,12 @@ export function findColumns(block: Block): Columns {
     );
   }
 
-  // Text after the values is a remark or a translation, unless rows differ in nothing else.
+  roles.forEach((role, position) => {
+    const isUnit = block.header.some(({ cells }) => UNIT_HEADING.test(keywordOf(cells[position])));
+    if (role === 'text' && isUnit && !stubs.includes(position)) stubs.push(position);
+  });
+
+  // Other text after the values is a remark or a translation, unless rows differ in nothing else.
   const trailing = roles.flatMap((role, position) =>
     role === 'text' && !stubs.includes(position) ? [position] : [],
   );

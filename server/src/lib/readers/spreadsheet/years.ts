@@ -1,40 +1,7 @@
 import { PERIODS_PER_YEAR } from '@miradouro/domain/figures/period';
-import type { Cell } from '../grid/sheet';
 import type { Heading } from './axis';
-import { timeIn } from './cells';
 
 const BREAK = /[┴⊥]/g;
-
-/** Groups the entries that have a quarter or month, starting anew where the count turns back. */
-function cyclesOf(entries: Cell[][], level: number): Cell[][][] {
-  const counted = entries.filter((levels) => timeIn(levels[level])?.part);
-  const parts = counted.map((levels) => timeIn(levels[level])?.part?.part ?? 0);
-  const steps = parts.map((part, index) => Math.sign(part - (parts[index - 1] ?? part)));
-  const direction = steps.reduce((sum, step) => sum + step, 0);
-  const cycles: Cell[][][] = [];
-  counted.forEach((levels, index) => {
-    if (index === 0 || (steps[index] ?? 0) * direction < 0) cycles.push([]);
-    cycles.at(-1)?.push(levels);
-  });
-  return direction === 0 ? [] : cycles;
-}
-
-/** Moves years that are centred on their quarters or months to the first, if each cycle has one. */
-export function alignCentredYears(entries: Cell[][], timeLevels: number[]): void {
-  const [outer, inner] = timeLevels.toSorted((a, b) => a - b);
-  if (outer === undefined || inner === undefined) return;
-  // A total before the first quarter would leave each later total under the year before its own.
-  if (!timeLevels.some((level) => timeIn(entries[0]?.[level]))) return;
-  const cycles = cyclesOf(entries, inner).map((cycle) => ({
-    first: cycle[0] ?? [],
-    dated: cycle.filter((levels) => timeIn(levels[outer])?.year),
-  }));
-  if (cycles.some(({ dated }) => dated.length !== 1)) return;
-  for (const { first, dated } of cycles) {
-    const [centre = []] = dated;
-    [centre[outer], first[outer]] = ['', centre[outer] ?? ''];
-  }
-}
 
 const yearIn = ({ year, period }: Heading): number | undefined =>
   year ?? (Number(/\d{4}/.exec(period ?? '')) || undefined);
@@ -47,9 +14,24 @@ function yearMayFollowParts(headings: Heading[]): boolean {
   return headings[last + 1]?.year === before.year + 1;
 }
 
+/** November to February cannot all be in the year that a title or the other axis gives. */
+function crossesNewYear(headings: Heading[]): boolean {
+  return headings.some(({ part, labels }, index) => {
+    const next = headings[index + 1];
+    const endsYear = part && part.part === PERIODS_PER_YEAR[part.periodicity];
+    return (
+      endsYear &&
+      next?.part?.part === 1 &&
+      next.part.periodicity === part.periodicity &&
+      next.labels.join() === labels.join()
+    );
+  });
+}
+
 /** Gives each quarter or month the last year before it. False when that cannot be right. */
 export function carryYears(headings: Heading[]): boolean {
-  if (!headings.some(({ part }) => part) || !headings.some(yearIn)) return true;
+  if (!headings.some(({ part }) => part)) return true;
+  if (!headings.some(yearIn)) return !crossesNewYear(headings);
   if (yearMayFollowParts(headings)) return false;
   const runs = new Map<string, { part: number; step: number }>();
   let dated: Heading | undefined;
