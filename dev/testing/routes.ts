@@ -33,7 +33,9 @@ export function callRoute(
 /** Serves the public reads for the length of a test file, and gives a `fetch` for paths in `/api`. */
 export function withPublicReads(): (path: string, headers?: Params) => Promise<Response> {
   const unused = vi.fn();
-  const server = createServer(router({ next: unused, webApp: unused, changes: unused }, []));
+  const server = createServer(
+    router({ next: unused, webApp: unused, changes: unused, wellKnown: unused }, []),
+  );
   beforeAll(async () => {
     await once(server.listen(0, '127.0.0.1'), 'listening');
     return () => server.close().closeAllConnections();
