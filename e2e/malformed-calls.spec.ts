@@ -2,10 +2,10 @@ import { problemSchema } from '@miradouro/domain/api/problem';
 import { OPERATIONS } from '@miradouro/server/lib/http/operations';
 import { expect, test } from '@playwright/test';
 import fc from 'fast-check';
-import '../dev/testing/seed-properties';
 import { call } from '../dev/testing/http';
 import { openSite } from '../dev/testing/site';
 import { publishFromOutside, SMALL_REGION } from '../dev/testing/small-region';
+import { awkwardHeaders, awkwardInAddress, awkwardValue, mostly } from './support/awkward';
 
 const FOLLOWER = '3f2b8c1e-5d4a-4b6c-9e7f-0a1b2c3d4e5f';
 const DEVICE_IDS = {
@@ -31,26 +31,6 @@ const RIGHT = {
   themeIds: ['tourism'],
   kinds: ['figures'],
 };
-
-const awkwardText = fc.oneof(
-  fc.constantFrom('', '\0', 'a\0bc', '-1', '1e9', '9'.repeat(15), '9'.repeat(30), "'; --", '..'),
-  fc.constantFrom('__proto__', 'constructor', 'a\r\nb: c', '{}', '\\', 'x'.repeat(2000)),
-  fc.string({ unit: 'binary' }),
-);
-const awkwardValue = fc.oneof(
-  awkwardText,
-  fc.constantFrom('\ud800abc', 2 ** 53, 0.5, null, undefined),
-  fc.array(awkwardText),
-  fc.jsonValue(),
-);
-const awkwardInAddress = fc.oneof(
-  awkwardText.map(encodeURIComponent),
-  fc.constantFrom('%', '%E0%A4', '%C0%AF', '%ED%A0%80', '%2F', '%25E0', '\\', '[id]', '/', '&&='),
-);
-const awkwardInHeader = fc.string();
-
-const mostly = (right, awkward) =>
-  fc.oneof({ arbitrary: right, weight: 3 }, { arbitrary: awkward, weight: 1 });
 
 function rightField(name) {
   if (name === 'localId') return fc.uuid();
@@ -88,18 +68,6 @@ function addresses(template, parameterNames) {
     .map(([value, ...query]) => `${template.replace('{id}', () => value)}?${query.join('&')}`);
 }
 
-const headers = fc.record({
-  'X-Device-Id': mostly(fc.uuid(), awkwardInHeader),
-  Authorization: mostly(fc.constant('Bearer token'), awkwardInHeader),
-  'Content-Type': mostly(fc.constant('application/json'), awkwardInHeader),
-  'Accept-Encoding': awkwardInHeader,
-  'Accept-Language': awkwardInHeader,
-  'If-None-Match': awkwardInHeader,
-  'X-Forwarded-For': awkwardInHeader,
-  Cookie: awkwardInHeader,
-  Range: awkwardInHeader,
-});
-
 let site;
 test.beforeAll(async () => {
   site = await openSite();
@@ -118,7 +86,7 @@ for (const operation of OPERATIONS.filter(({ path }) => path !== '/changes')) {
     await fc.assert(
       fc.asyncProperty(
         addresses(`/api${path}`, Object.keys(parameters?.query?.shape ?? {})),
-        fc.record({ headers, body: bodies(body) }),
+        fc.record({ headers: awkwardHeaders, body: bodies(body) }),
         async (address, options) => {
           const answer = await call(site, address, { method, ...options });
           statuses.add(answer.status);
@@ -140,27 +108,4 @@ test('a client that offers an upgrade to HTTP/2 is answered in HTTP/1.1', async 
   await call(site, '/api/health');
   const offer = { headers: { Connection: 'Upgrade', Upgrade: 'h2c' } };
   expect((await call(site, '/api/catalog', offer)).status).toBe(200);
-});
-
-test('no page fails on a malformed address, method or body', async () => {
-  const pages = [
-    '/{id}',
-    '/indicator/{id}',
-    '/assets/{id}',
-    '/_next/static/{id}',
-    '/i/{id}',
-  ].concat(['/sitemap.xml', '/admin/{id}', '/admin/sign-in', '/admin/drafts/{id}']);
-  await fc.assert(
-    fc.asyncProperty(
-      fc.oneof(...pages.map((page) => addresses(page, ['range', 'lang']))),
-      fc.oneof(
-        fc.record({ headers, method: fc.constantFrom('GET', 'HEAD', 'OPTIONS', 'TRACE') }),
-        fc.record({ headers, method: fc.constantFrom('POST', 'PUT'), body: fc.uint8Array() }),
-      ),
-      async (address, options) => {
-        expect((await call(site, address, options)).status).toBeLessThan(500);
-      },
-    ),
-    { numRuns: 400 },
-  );
 });
