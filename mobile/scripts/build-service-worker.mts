@@ -43,5 +43,6 @@ export async function buildServiceWorker(outputDir: string): Promise<void> {
     define: { APP_FILES: JSON.stringify(manifestEntries) },
     bundle: true,
     minify: true,
+    sourcemap: true,
   });
 }
