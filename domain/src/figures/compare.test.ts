@@ -38,6 +38,26 @@ it('indexes different units to the first period in which all have a value', () =
   ]);
 });
 
+it.each([
+  ['N.º', 'n.º', 'people', 'values'],
+  ['N.º', 'N.º', 'tourism', 'index'],
+  ['%', '%', 'tourism', 'values'],
+  ['%', '‰', 'people', 'index'],
+  ['m²', 'm³', 'people', 'index'],
+  ['índice (2020 = 100)', 'Índice (2020 = 100)', 'tourism', 'values'],
+  ['índice (2020 = 100)', 'índice (UE27 = 100)', 'people', 'index'],
+  ['Índice', 'Índice', 'people', 'index'],
+])('shows %s of people beside %s of %s as %s', (unit, otherUnit, themeId, view) => {
+  const { presentation } = compare(
+    sourceOf('2020', [1, 2], { unit }),
+    sourceOf('2020', [3, 4], { id: 'other', unit: otherUnit, themeId }),
+  );
+  expect(presentation.selection.view).toBe(view);
+  expect(presentation.notice).toEqual(
+    view === 'index' ? expect.stringContaining('set to 100 in 2020') : null,
+  );
+});
+
 it('widens a range that has no common period, and says so', () => {
   const { presentation } = compare(
     sourceOf('2015', [1, 2]),

@@ -1,10 +1,12 @@
 import { sort } from 'd3-array';
+import type { Indicator } from '../api/catalog';
 import { defineWords, textOf, unitOf, type Language } from '../language';
 import { foldText } from '../text';
 import { cellsOf, legendOf } from './cells';
 import { periodPhrase, periodicityWords } from './period';
 import type { IndicatorSeries, Presentation } from './presentation';
 import { RANGES, cutRange, fillGaps, type Range } from './series';
+import { isUnspecific } from './unit';
 import { MAX_LINES, indexNames, periodRows } from './views';
 import { figureWords } from './words';
 
@@ -22,6 +24,8 @@ const compareWords = defineWords({
     noCommonPeriod: 'There is no period in which all these indicators have a value.',
     base: (name: string, inPeriod: string) =>
       `Different units are compared as an index, but “${name}” is zero or negative ${inPeriod}, the first period in common.`,
+    indexed: (inPeriod: string) =>
+      `These are not measured in the same unit, so each is set to 100 ${inPeriod}. The lines compare change, not size.`,
     widened: 'A longer range is shown, because the one chosen has no period in common.',
   },
   pt: {
@@ -31,6 +35,8 @@ const compareWords = defineWords({
     noCommonPeriod: 'Não há nenhum período em que todos estes indicadores tenham valor.',
     base: (name, inPeriod) =>
       `Unidades diferentes comparam-se em índice, mas «${name}» é zero ou negativo ${inPeriod}, o primeiro período em comum.`,
+    indexed: (inPeriod) =>
+      `Como não se medem na mesma unidade, cada indicador vale 100 ${inPeriod}. As linhas comparam a evolução, não a dimensão.`,
     widened: 'É mostrado um intervalo maior, porque o escolhido não tem períodos em comum.',
   },
 });
@@ -47,6 +53,16 @@ function timelineOf(sources: readonly IndicatorSeries[]): { period: string }[] {
     sources.flatMap(({ series }) => series.observations.map(({ period }) => period)),
   );
   return fillGaps(sort(periods).map((period) => ({ period, value: null, status: 'final' })));
+}
+
+/**
+ * Some units only look alike. "N.º" counts births in one theme and hotels in another, and two
+ * indices that do not name their bases may have different ones.
+ */
+function haveSameUnit(one: Indicator, other: Indicator): boolean {
+  const unit = foldText(one.unit);
+  if (unit !== foldText(other.unit)) return false;
+  return !isUnspecific(one.unit) || (one.themeId === other.themeId && !/^ind(ice|ex)/.test(unit));
 }
 
 /**
@@ -83,9 +99,7 @@ export function presentComparison(
   const firstCommon = periods.find(isCommon);
   if (firstCommon === undefined) return { refusal: words.noCommonPeriod };
 
-  const sharesUnit = members.every(
-    ({ indicator }) => foldText(indicator.unit) === foldText(first.indicator.unit),
-  );
+  const sharesUnit = members.every(({ indicator }) => haveSameUnit(indicator, first.indicator));
   const base = sharesUnit ? null : firstCommon;
   const unfit = base && members.find(({ cells }) => (cells.valueAt(base) ?? 0) <= 0);
   if (unfit) return { refusal: words.base(unfit.name, periodPhrase('in', firstCommon, language)) };
@@ -96,6 +110,10 @@ export function presentComparison(
   const table = periodRows(periods, language, (period) =>
     members.map(({ cells }) => (base ? cells.indexed(period, base) : cells.published(period))),
   );
+  const notes = [
+    range !== asked && words.widened,
+    base && words.indexed(periodPhrase('in', base, language)),
+  ];
   return {
     presentation: {
       ...names,
@@ -111,7 +129,7 @@ export function presentComparison(
       language,
       indicators: members.map(({ indicator }) => indicator),
       selection: { range, view: base ? 'index' : 'values', base, chart: 'line' },
-      notice: range === asked ? null : words.widened,
+      notice: notes.filter(Boolean).join(' ') || null,
       legend: legendOf(table.rows, language),
     },
   };

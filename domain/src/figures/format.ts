@@ -6,8 +6,7 @@ export const NO_VALUE = '–';
 const MINUS = '−';
 
 // Intl leaves four-digit Portuguese numbers ungrouped, and Hermes cannot be told otherwise.
-// So English does the grouping and the separators are swapped in.
-const groupedDigits = new Intl.NumberFormat('en-GB');
+const BETWEEN_THOUSANDS = /\B(?=(\d{3})+$)/g;
 const SEPARATORS: Translated<{ group: string; decimal: string }> = {
   en: { group: ',', decimal: '.' },
   pt: { group: '\u00a0', decimal: ',' },
@@ -20,12 +19,12 @@ export function roundTo(value: number, decimals: number): number {
 
 function formatWithSign(value: number, decimals: number, language: Language, plus: string): string {
   const digits = new Big(Math.abs(value)).toFixed(decimals, Big.roundHalfUp);
-  const [whole, fraction] = digits.split('.');
+  const [whole = '', fraction] = digits.split('.');
   const { group, decimal } = SEPARATORS[language];
   const sign = value < 0 ? MINUS : plus;
   return (
     (Number(digits) === 0 ? '' : sign) +
-    groupedDigits.format(Number(whole)).replaceAll(',', group) +
+    whole.replace(BETWEEN_THOUSANDS, group) +
     (fraction === undefined ? '' : decimal + fraction)
   );
 }

@@ -20,17 +20,20 @@ const words = defineWords({
 
 /**
  * The latest change on a year before: in percentage points for a series in per cent, in the
- * series' own unit after a zero, and otherwise in per cent.
+ * series' own unit after a zero or when either value is negative, and otherwise in per cent.
  */
 export function formatHeadlineChange(
-  indicator: Pick<Indicator, 'yearChange' | 'unit' | 'unitEn' | 'decimals'>,
+  indicator: Pick<Indicator, 'latestValue' | 'yearChange' | 'unit' | 'unitEn' | 'decimals'>,
   language: Language,
 ): HeadlineChange | null {
   if (!indicator.yearChange) return null;
   const { period, absolute } = indicator.yearChange;
   const { up, down, same, nearlySame } = words[language];
   const points = isPerCent(indicator) ? percentagePoints[language] : null;
-  const percent = points ? null : indicator.yearChange.percent;
+  const latest = indicator.latestValue ?? 0;
+  // "Up 25%" would be read as a larger deficit when it has shrunk.
+  const hasNegative = Math.min(latest, latest - absolute) < 0;
+  const percent = points || hasNegative ? null : indicator.yearChange.percent;
   const [size, decimals, unit] =
     percent === null
       ? [Math.abs(absolute), indicator.decimals, unitOf(indicator, language)]

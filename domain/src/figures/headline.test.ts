@@ -44,6 +44,15 @@ describe('the headline change', () => {
     expect(changeOf('2021', [0, 12]).amount).toBe('▲ 12 persons');
   });
 
+  it.each([
+    [[-1040, -781], '▲ 259 persons'],
+    [[-130, 31], '▲ 161 persons'],
+    [[390, -102], '▼ 492 persons'],
+    [[390, 0], '▼ 100.0%'],
+  ])('is in the unit only when one of %j is negative', (entries, amount) => {
+    expect(changeOf('2021', entries).amount).toBe(amount);
+  });
+
   it('has no arrow when it rounds to nothing', () => {
     expect(changeOf('2021', [799, 799]).amount).toBe('Unchanged');
     expect(changeOf('2021', [254_300, 254_301]).amount).toBe('Virtually unchanged');

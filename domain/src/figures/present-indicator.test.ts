@@ -196,3 +196,11 @@ describe('markers', () => {
     );
   });
 });
+
+it('draws the yearly change of a balance in its own unit', () => {
+  const selection = { range: 'all', view: 'year-change', base: null, chart: 'line' };
+  const { unit, columns, rows } = presentIndicator(sourceOf('2020', [-2, 300]), selection, 'en');
+  expect(unit).toBe('persons');
+  expect(columns.find(({ plotted }) => plotted).key).toBe('change');
+  expect(rows[1].cells.map(({ text }) => text)).toEqual(['300', '+302', '+15,100.0']);
+});

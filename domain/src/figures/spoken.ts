@@ -14,7 +14,8 @@ export function figureInWords(
   language: Language,
 ): string {
   const figure = withUnit(formatNumber(value, decimals, language), unit);
-  return status === 'final' ? figure : `${figure} (${statusWords[language][status]})`;
+  if (status === 'final') return figure;
+  return `${figure} (${statusWords[language][status]})`.replace(') (', '; ');
 }
 
 /** "812,440 nights", "confidential", "withdrawn" or "no value". */

@@ -8,16 +8,18 @@ const inWords = (entries) => summarise(sourceOf('2020', entries), 'en');
 it.each([
   [
     [12, 7, 6, 8, 10],
-    'The value was 10 persons in 2024, up 25.0% on 2023. That is the highest since 2020.',
+    'The value was 10 persons in 2024, up 25.0% on 2023. This value is the highest since 2020.',
   ],
   [
     [4, 7, 6, 8, 4],
-    'The value was 4 persons in 2024, down 50.0% on 2023. That is the lowest since 2020.',
+    'The value was 4 persons in 2024, down 50.0% on 2023. This value is the lowest since 2020.',
   ],
   [
     [1, 2, 4, 5],
-    'The value was 5 persons in 2023, up 25.0% on 2022. That is the highest in the series, which begins in 2020.',
+    'The value was 5 persons in 2023, up 25.0% on 2022. This value is the highest in the series, which begins in 2020.',
   ],
+  [[-1040, -781], 'The value was −781 persons in 2021, up 259 persons on 2020.'],
+  [[2, 1], 'The value was 1 (persons) in 2021, down 50.0% on 2020.'],
   [[7, 7, 7, 7, 7], 'The value was 7 persons in 2024, unchanged on 2023.'],
   [[{ value: 3, status: 'estimate' }, null], 'The value was 3 persons (estimate) in 2020.'],
   [[2, 3, 'c'], 'The value in 2022 is confidential. The last one published was 3 persons in 2021.'],
@@ -26,10 +28,17 @@ it.each([
   expect(inWords(entries)).toBe(sentences);
 });
 
+it('keeps a base and a status in one pair of brackets', () => {
+  const entries = [{ value: 137, status: 'provisional' }];
+  expect(summarise(sourceOf('2024', entries, { unit: 'índice (2020 = 100)' }), 'pt')).toBe(
+    'O valor foi de 137 (2020 = 100; provisório) em 2024.',
+  );
+});
+
 it('words quarters in Portuguese', () => {
   const source = sourceOf('2025-Q1', [5, 6.1, 6, 6, 6, 5.4], { unit: '%', decimals: 1 });
   expect(summarise(source, 'pt')).toBe(
-    'O valor foi de 5,4% no 2.º trimestre de 2026, menos 0,7 pontos percentuais face ao 2.º trimestre de 2025. É o mais baixo desde o 1.º trimestre de 2025.',
+    'O valor foi de 5,4% no 2.º trimestre de 2026, menos 0,7 pontos percentuais face ao 2.º trimestre de 2025. É o valor mais baixo desde o 1.º trimestre de 2025.',
   );
 });
 

@@ -15,8 +15,9 @@ const summaryWords = defineWords({
     confidential: (inPeriod: string) => `The value ${inPeriod} is confidential.`,
     lastPublished: (figure: string, inPeriod: string) =>
       `The last one published was ${figure} ${inPeriod}.`,
-    highest: 'That is the highest',
-    lowest: 'That is the lowest',
+    // These follow the change, so they say that the record is the value's.
+    highest: 'This value is the highest',
+    lowest: 'This value is the lowest',
     ofSeries: (inPeriod: string) => `in the series, which begins ${inPeriod}`,
   },
   pt: {
@@ -24,8 +25,8 @@ const summaryWords = defineWords({
     latest: (figure, inPeriod) => `O valor foi de ${figure} ${inPeriod}`,
     confidential: (inPeriod) => `O valor ${inPeriod} é confidencial.`,
     lastPublished: (figure, inPeriod) => `O último publicado foi de ${figure} ${inPeriod}.`,
-    highest: 'É o mais alto',
-    lowest: 'É o mais baixo',
+    highest: 'É o valor mais alto',
+    lowest: 'É o valor mais baixo',
     ofSeries: (inPeriod) => `da série, que começa ${inPeriod}`,
   },
 });

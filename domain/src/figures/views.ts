@@ -75,19 +75,22 @@ export function changeTable(
   const cells = cellsOf(source, language);
   const points = isPerCent(source.indicator) ? percentagePoints[language] : null;
   const value = { ...valueColumn(source.indicator, language), plotted: view === 'values' };
+  // A balance passes near zero, where a % change is huge and says nothing.
+  const isBalance = source.series.observations.some((each) => (each.value ?? 0) < 0);
+  const drawsAbsolute = points !== null || isBalance;
   const absolute: Column = {
     key: 'change',
     heading: points ? `${words.change} (${points.short})` : words.change,
     unit: points?.spelled ?? value.unit,
     decimals: value.decimals,
-    plotted: !value.plotted && points !== null,
+    plotted: !value.plotted && drawsAbsolute,
   };
   const percent: Column = {
     key: 'percent',
     heading: '%',
     unit: '%',
     decimals: 1,
-    plotted: !value.plotted && points === null,
+    plotted: !value.plotted && !drawsAbsolute,
   };
 
   const cellsAt = (period: string): Cell[] => {
@@ -108,7 +111,7 @@ export function changeTable(
 
   return {
     viewName: words.views[view],
-    unit: value.plotted ? value.unit : (points?.spelled ?? percent.unit),
+    unit: value.plotted ? value.unit : (drawsAbsolute ? absolute : percent).unit,
     columns: [value, absolute, percent],
     ...periodRows(periods, language, cellsAt),
   };
