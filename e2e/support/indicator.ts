@@ -4,21 +4,27 @@ export const chartOf = (page: Page) => page.getByRole('slider');
 export const pointsOf = (page: Page) =>
   page.getByRole('group', { name: 'Chart points' }).getByRole('img');
 
+const tableCaughtUp = (page: Page) =>
+  expect(page.locator('[aria-busy=true] [role=table]')).toHaveCount(0);
+
 export async function chooseRange(page: Page, range: '5y' | '10y' | 'All') {
   const option = page.getByRole('radio', { name: new RegExp(`^${range},`) });
   await option.click();
   await expect(option).toBeChecked();
+  await tableCaughtUp(page);
 }
 
 export async function chooseView(page: Page, view: string) {
   await page.getByRole('button', { name: /^View:/ }).click();
   await page.getByRole('radio', { name: new RegExp(`^${view}`) }).click();
   await expect(page.getByRole('button', { name: `View: ${view}` })).toBeVisible();
+  await tableCaughtUp(page);
 }
 
 /** Unfolds the table, and gives the text of each cell, row by row under the headings. */
 export async function readWholeTable(page: Page): Promise<string[][]> {
   await expect(page.getByRole('table')).toBeVisible();
+  await tableCaughtUp(page);
   const rows = page.getByRole('table').locator('[role=row]:has([role=cell])');
   const showAll = page.getByRole('button', { name: /^Show all \d+ periods$/ });
   if (await showAll.isVisible()) {

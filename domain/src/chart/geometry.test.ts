@@ -5,6 +5,7 @@ import { anyLanguage, anySelection, anySource, sourceOf } from '../../testing/fi
 import { presentIndicator } from '../figures/present-indicator';
 import { DEFAULT_SELECTION } from '../figures/selection';
 import { layoutChart, rowAt } from './geometry';
+import { lineShapes } from './shapes';
 import { textWidth } from './text-width';
 
 const PHONE = { width: 326, height: 190, fontSize: 11 };
@@ -124,6 +125,14 @@ describe('lines', () => {
   it('each have a dash of their own', () => {
     const { shapes } = chartOf(Array(48).fill(1), { view: 'years' }, '2020-01');
     expect(new Set(shapes.map(({ dash }) => dash)).size).toBe(4);
+  });
+
+  it('differ by more than colour, even as lone dots', () => {
+    const lone = [{ x: 10, y: 10, isTentative: false, isBreak: false }];
+    const dots = [0, 1, 2, 3].map(
+      (series) => lineShapes(lone, series, false).find(({ role }) => role === 'dots').path,
+    );
+    expect(new Set(dots).size).toBe(4);
   });
 
   it('are a dot for a single value, and nothing for none', () => {

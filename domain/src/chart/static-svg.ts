@@ -1,8 +1,9 @@
 import type { Palette } from '../design/tokens';
 import type { Presentation } from '../figures/presentation';
 import { markup, type Markup } from '../markup';
-import { layoutChart, type ChartFrame } from './geometry';
-import { BREAK_DASH, LINE_DASHES, LINE_WIDTH, type Shape } from './shapes';
+import { layoutChart, type ChartFrame, type ChartGeometry } from './geometry';
+import { chartNotes, chartWords } from './notes';
+import { BREAK_DASH, keyShapes, LINE_WIDTH, type Shape } from './shapes';
 import { wrapText } from './wrap-text';
 
 export type ChartColours = Pick<Palette, 'text' | 'muted' | 'hairline' | 'series'>;
@@ -48,10 +49,7 @@ export function stackBlocks(blocks: readonly Block[], gap: number): Block {
   return { height: Math.ceil(height), drawing: markup`${placed}` };
 }
 
-function drawShape(
-  { path, filled, dash, opacity, series }: Omit<Shape, 'role'>,
-  colours: ChartColours,
-): Markup {
+function drawShape({ path, filled, dash, opacity, series }: Shape, colours: ChartColours): Markup {
   const colour = colours.series[series];
   return filled
     ? markup`<path d="${path}" fill="${colour}" opacity="${opacity}"/>`
@@ -60,11 +58,8 @@ function drawShape(
         stroke-linecap="round" stroke-linejoin="round"/>`;
 }
 
-function plotBlock(presentation: Presentation, frame: ChartFrame, colours: ChartColours): Block {
-  const { plot, valueTicks, periodTicks, shapes, breaks, fontSize } = layoutChart(
-    presentation,
-    frame,
-  );
+function plotBlock(geometry: ChartGeometry, colours: ChartColours): Block {
+  const { plot, valueTicks, periodTicks, shapes, breaks, fontSize, height } = geometry;
   const grid = valueTicks.map(({ y }) => `M${plot.left} ${y}H${plot.right}`).join('');
   const breakRules = breaks.map((x) => `M${x} ${plot.top}V${plot.bottom}`).join('');
   const labels = (ticks: { label: string; labelX: number; labelY: number }[]): Markup[] =>
@@ -72,7 +67,7 @@ function plotBlock(presentation: Presentation, frame: ChartFrame, colours: Chart
       ({ label, labelX, labelY }) => markup`<text x="${labelX}" y="${labelY}">${label}</text>`,
     );
   return {
-    height: frame.height,
+    height,
     drawing: markup`
       <path d="${grid}" stroke="${colours.hairline}"/>
       <path d="${breakRules}" stroke="${colours.muted}" stroke-dasharray="${BREAK_DASH}"/>
@@ -84,26 +79,35 @@ function plotBlock(presentation: Presentation, frame: ChartFrame, colours: Chart
   };
 }
 
-/** The unit, the plot, and a key when there are several lines. */
+/** The unit, the plot, a key when there are several lines, and what its marks mean. */
 export function chartBlock(
   presentation: Presentation,
   frame: ChartFrame,
   colours: ChartColours,
 ): Block {
   const style = { width: frame.width, size: frame.fontSize, colour: colours.muted };
+  const geometry = layoutChart(presentation, frame);
+  const notes = chartNotes(presentation);
+  if (geometry.shapes.length === 0) {
+    const { nothingToDraw } = chartWords[presentation.language];
+    return { ...textBlock(nothingToDraw, style), height: frame.height };
+  }
   const lines = presentation.columns.filter(({ plotted }) => plotted);
   const keys = lines.map(({ heading }, series): Block => {
     const name = textBlock(heading, { ...style, colour: colours.text, indent: KEY_WIDTH + 8 });
-    const path = `M1 ${frame.fontSize * 0.65}H${KEY_WIDTH}`;
-    const sample = drawShape(
-      { path, series, filled: false, opacity: 1, dash: LINE_DASHES[series] },
-      colours,
+    const sample = keyShapes(geometry.shapes, series, KEY_WIDTH, frame.fontSize * 0.65).map(
+      (shape) => drawShape(shape, colours),
     );
     return { ...name, drawing: markup`${sample}${name.drawing}` };
   });
   const unit = textBlock(presentation.unit, style);
   return stackBlocks(
-    [unit, plotBlock(presentation, frame, colours), ...(keys.length > 1 ? keys : [])],
+    [
+      unit,
+      plotBlock(geometry, colours),
+      ...(keys.length > 1 ? keys : []),
+      ...(notes ? [textBlock(notes, style)] : []),
+    ],
     4,
   );
 }

@@ -15,7 +15,7 @@ describe('the printed report', () => {
 
   test('gives each page a header, the legend and the source, and loses no row', () => {
     const pages = html.split('<section>').slice(1);
-    expect(pages.map((page) => page.match(/scope="row"/g).length)).toEqual([21, 41, 38]);
+    expect(pages.map((page) => page.match(/scope="row"/g).length)).toEqual([20, 41, 39]);
     expect(pages[2]).toContain('<h2>Resident population · persons</h2>');
     for (const page of pages) {
       expect(page).toContain('<thead>');
@@ -52,6 +52,18 @@ describe('the chart image', () => {
     }
     expect(card.svg).toContain('Source: Census');
     expect(card).toMatchObject({ width: 800, height: 420 });
+  });
+
+  test('explains its break, its dashes and its confidential gap', () => {
+    const entries = [1, { value: 5, break: true }, 'c', 4, { value: 6, status: 'estimate' }];
+    expect(chartCard(reportOf(sourceOf('2020', entries))).svg).toContain(
+      '>Vertical line: break in series (2021). Dashed: estimate. Confidential values are not drawn.<',
+    );
+  });
+
+  test('says so when there is nothing to draw', () => {
+    const card = chartCard(reportOf(sourceOf('2020', [1, null, 2]), { view: 'year-change' }));
+    expect(card.svg).toContain('No figures to draw in this range');
   });
 
   test('grows for a long title', () => {

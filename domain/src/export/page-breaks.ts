@@ -1,4 +1,5 @@
 import { max, range, sum } from 'd3-array';
+import { chartNotes } from '../chart/notes';
 import { wrapText } from '../chart/wrap-text';
 import { rowsForReading, type Presentation, type Row } from '../figures/presentation';
 import { textOf } from '../language';
@@ -26,14 +27,17 @@ export function runningTitle({ title, unit, indicators }: Presentation): string 
   return [indicators.length === 1 && title, unit].filter(Boolean).join(' · ');
 }
 
-function openingHeight({ title, unit, indicators, columns, language }: Presentation): number {
+function openingHeight(presentation: Presentation): number {
+  const { title, unit, indicators, columns, language } = presentation;
   const facts = sum(indicators, (indicator) => {
     const name = indicators.length > 1 ? textOf(indicator, 'name', language) : '';
     const definition = textOf(indicator, 'definition', language);
     return FACTS_WITHOUT_DEFINITION + textHeight(name, 12) + textHeight(definition, 12);
   });
   const keys = columns.filter(({ plotted }) => plotted).map(({ heading }) => heading);
-  const captions = keys.length > 1 ? [unit, ...keys] : [unit];
+  const captions = [unit, ...(keys.length > 1 ? keys : []), chartNotes(presentation)].filter(
+    Boolean,
+  );
   const chart = PRINTED_CHART.height + sum(captions, (text) => textHeight(text, 11) + 4);
   return HEADER_WITHOUT_TITLE + textHeight(title, 20) + facts + chart;
 }

@@ -1,18 +1,22 @@
-import { BREAK_DASH, LINE_DASHES, LINE_WIDTH } from '@miradouro/domain/chart/shapes';
+import type { ChartGeometry } from '@miradouro/domain/chart/geometry';
+import { BREAK_DASH, keyShapes } from '@miradouro/domain/chart/shapes';
 import { spacing } from '@miradouro/domain/design/tokens';
 import { plottedCells, type Presentation, type Row } from '@miradouro/domain/figures/presentation';
 import { figureWords } from '@miradouro/domain/figures/words';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Line, type LineProps } from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
 import { Text } from '../../components/text';
 import { usePalette } from '../../lib/theme/palette';
+import { Shapes } from './drawing';
 
-function Swatch(stroke: LineProps): ReactNode {
+const [SWATCH_WIDTH, SWATCH_MIDDLE] = [30, 5];
+
+function Swatch({ children }: { children: ReactNode }): ReactNode {
   return (
     <View aria-hidden>
-      <Svg width={30} height={4}>
-        <Line x1={1} x2={29} y1={2} y2={2} {...stroke} />
+      <Svg width={SWATCH_WIDTH} height={2 * SWATCH_MIDDLE}>
+        {children}
       </Svg>
     </View>
   );
@@ -21,24 +25,21 @@ function Swatch(stroke: LineProps): ReactNode {
 interface ChartKeyProps {
   presentation: Presentation;
   row: Row;
-  hasBreaks: boolean;
+  geometry: ChartGeometry;
 }
 
 /** Names each of several lines, with its value at the cursor, and explains the mark of a break. */
-export function ChartKey({ presentation, row, hasBreaks }: ChartKeyProps): ReactNode {
-  const { series, muted } = usePalette();
+export function ChartKey({ presentation, row, geometry }: ChartKeyProps): ReactNode {
+  const { muted } = usePalette();
   const lines = plottedCells(presentation, row);
   return (
     <>
       {lines.length > 1 &&
         lines.map(({ column, cell }, line) => (
           <View key={column.key} accessible style={styles.entry}>
-            <Swatch
-              stroke={series[line]}
-              strokeWidth={LINE_WIDTH}
-              strokeDasharray={LINE_DASHES[line]}
-              strokeLinecap="round"
-            />
+            <Swatch>
+              <Shapes shapes={keyShapes(geometry.shapes, line, SWATCH_WIDTH, SWATCH_MIDDLE)} />
+            </Swatch>
             <View style={styles.texts}>
               <Text variant="small" tone="muted" style={styles.name}>
                 {column.heading}
@@ -49,9 +50,15 @@ export function ChartKey({ presentation, row, hasBreaks }: ChartKeyProps): React
             </View>
           </View>
         ))}
-      {hasBreaks && (
+      {geometry.breaks.length > 0 && (
         <View style={styles.entry}>
-          <Swatch stroke={muted} strokeDasharray={BREAK_DASH} />
+          <Swatch>
+            <Path
+              d={`M0 ${SWATCH_MIDDLE}H${SWATCH_WIDTH}`}
+              stroke={muted}
+              strokeDasharray={BREAK_DASH}
+            />
+          </Swatch>
           <Text variant="caption" tone="muted" style={styles.name}>
             {figureWords[presentation.language].break}
           </Text>

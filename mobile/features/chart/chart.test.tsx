@@ -53,7 +53,7 @@ describe('the chart', () => {
 
   it('says when there is nothing to draw', async () => {
     await show(present(sourceOf('2020', [null, 'c'])));
-    expect(screen.getByText('No published values in this range')).toBeOnTheScreen();
+    expect(screen.getByText('No figures to draw in this range')).toBeOnTheScreen();
   });
 });
 

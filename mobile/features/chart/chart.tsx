@@ -1,4 +1,5 @@
 import { layoutChart } from '@miradouro/domain/chart/geometry';
+import { chartWords } from '@miradouro/domain/chart/notes';
 import { textWidth } from '@miradouro/domain/chart/text-width';
 import { spacing } from '@miradouro/domain/design/tokens';
 import { PERIODS_PER_YEAR } from '@miradouro/domain/figures/period';
@@ -63,7 +64,7 @@ export function Chart({ presentation, summary }: ChartProps): ReactNode {
   if (!row || geometry.shapes.length === 0) {
     return (
       <Text tone="muted" style={styles.nothing}>
-        {say.nothingToDraw}
+        {chartWords[presentation.language].nothingToDraw}
       </Text>
     );
   }
@@ -93,7 +94,7 @@ export function Chart({ presentation, summary }: ChartProps): ReactNode {
         </View>
         {Platform.OS === 'web' && <PointLabels presentation={presentation} plot={geometry.plot} />}
       </View>
-      <ChartKey presentation={presentation} row={row} hasBreaks={geometry.breaks.length > 0} />
+      <ChartKey presentation={presentation} row={row} geometry={geometry} />
       {notice !== null && (
         <Text variant="small" tone="muted" style={styles.notice}>
           {notice}

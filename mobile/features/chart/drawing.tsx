@@ -1,13 +1,30 @@
 import type { ChartGeometry } from '@miradouro/domain/chart/geometry';
-import { BREAK_DASH, LINE_WIDTH } from '@miradouro/domain/chart/shapes';
+import { BREAK_DASH, LINE_WIDTH, type Shape } from '@miradouro/domain/chart/shapes';
 import { memo, type ReactNode } from 'react';
 import { FONTS } from '../../lib/theme/fonts';
 import { usePalette } from '../../lib/theme/palette';
 import { Circle, Line, Path, Text } from './victory';
 
+export function Shapes({ shapes }: { shapes: Shape[] }): ReactNode {
+  const { series } = usePalette();
+  return shapes.map((shape) => (
+    <Path
+      key={shape.role + shape.series}
+      d={shape.path}
+      opacity={shape.opacity}
+      fill={shape.filled ? series[shape.series] : 'none'}
+      stroke={shape.filled ? 'none' : series[shape.series]}
+      strokeWidth={LINE_WIDTH}
+      strokeDasharray={shape.dash}
+      strokeLinecap="round"
+      strokeLinejoin="round"
+    />
+  ));
+}
+
 /** Axes, breaks, and lines or bars. It is not drawn again while a finger moves over it. */
 export const Drawing = memo(function Drawing({ geometry }: { geometry: ChartGeometry }): ReactNode {
-  const { muted, hairline, series } = usePalette();
+  const { muted, hairline } = usePalette();
   const { plot, fontSize, valueTicks, periodTicks, breaks, shapes } = geometry;
   const lettering = { fill: muted, fontFamily: FONTS.regular, fontSize };
   return (
@@ -43,19 +60,7 @@ export const Drawing = memo(function Drawing({ geometry }: { geometry: ChartGeom
           strokeDasharray={BREAK_DASH}
         />
       ))}
-      {shapes.map((shape) => (
-        <Path
-          key={shape.role + shape.series}
-          d={shape.path}
-          opacity={shape.opacity}
-          fill={shape.filled ? series[shape.series] : 'none'}
-          stroke={shape.filled ? 'none' : series[shape.series]}
-          strokeWidth={LINE_WIDTH}
-          strokeDasharray={shape.dash}
-          strokeLinecap="round"
-          strokeLinejoin="round"
-        />
-      ))}
+      <Shapes shapes={shapes} />
     </>
   );
 });

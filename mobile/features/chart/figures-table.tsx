@@ -1,6 +1,6 @@
 import { formatLegend } from '@miradouro/domain/figures/cells';
 import { rowsForReading, type Presentation } from '@miradouro/domain/figures/presentation';
-import { useMemo, useState, type ReactNode } from 'react';
+import { memo, useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/button';
 import { Card } from '../../components/card';
@@ -20,7 +20,11 @@ const SHORT_TABLE = 12;
 const FOLDED_ROWS = 6;
 const CARD_BORDERS = 2;
 
-export function FiguresTable({ presentation }: { presentation: Presentation }): ReactNode {
+interface TableProps {
+  presentation: Presentation;
+}
+
+const Table = memo(function Table({ presentation }: TableProps): ReactNode {
   const say = useWords(words);
   const textScale = useTextScale();
   const available = useColumnWidth() - CARD_BORDERS;
@@ -35,7 +39,6 @@ export function FiguresTable({ presentation }: { presentation: Presentation }): 
     [presentation, wanted, available, textScale],
   );
   const shown = useGradually(wanted, SHORT_TABLE);
-  if (rows.length === 0) return null;
 
   // Under hundreds of rows the legend would be out of sight, so it then goes above them.
   const legendIsAbove = isLong && unfolded;
@@ -91,6 +94,17 @@ export function FiguresTable({ presentation }: { presentation: Presentation }): 
       </Card>
       {revised && <RevisionSheet {...revised} onClose={() => setRevised(null)} />}
     </>
+  );
+});
+
+/** Follows a new range or view one frame after the chart, so as not to hold it back. */
+export function FiguresTable({ presentation }: TableProps): ReactNode {
+  const listed = useDeferredValue(presentation);
+  if (listed.rows.length === 0) return null;
+  return (
+    <View aria-busy={listed !== presentation}>
+      <Table presentation={listed} />
+    </View>
   );
 }
 

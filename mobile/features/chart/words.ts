@@ -4,7 +4,6 @@ export const words = defineWords({
   en: {
     chart: 'Chart',
     points: 'Chart points',
-    nothingToDraw: 'No published values in this range',
     range: 'Range',
     ranges: { '5y': '5y', '10y': '10y', all: 'All' },
     table: 'Evolution table',
@@ -20,7 +19,6 @@ export const words = defineWords({
   pt: {
     chart: 'Gráfico',
     points: 'Pontos do gráfico',
-    nothingToDraw: 'Sem valores publicados neste intervalo',
     range: 'Intervalo',
     ranges: { '5y': '5a', '10y': '10a', all: 'Tudo' },
     table: 'Tabela de evolução',
