@@ -44,6 +44,7 @@ export function Button({
       style={[
         styles.button,
         fill ? { backgroundColor: palette[fill] } : styles.bare,
+        icon && styles.withIcon,
         wide && styles.wide,
       ]}
     >
@@ -67,6 +68,7 @@ const styles = StyleSheet.create({
     paddingVertical: 6,
     borderRadius: sizes.touchTarget / 2 + 2,
   },
+  withIcon: { paddingLeft: 10, paddingRight: 12 },
   bare: { paddingHorizontal: 10 },
   wide: { alignSelf: 'stretch', minHeight: sizes.touchTarget + spacing.xs },
   label: { flexShrink: 1, textAlign: 'center' },

@@ -1,8 +1,9 @@
 import { presentIndicator } from '@miradouro/domain/figures/present-indicator';
 import { textOf } from '@miradouro/domain/language';
 import { useLocalSearchParams } from 'expo-router';
-import { useEffect, useMemo, type ReactNode } from 'react';
+import { memo, useEffect, useMemo, type ReactNode } from 'react';
 import { AwaitingCatalog } from '../../components/catalog-gate';
+import { ChipRow } from '../../components/chip';
 import { MarkerLegend } from '../../components/marker-legend';
 import { Notice } from '../../components/notice';
 import { Screen } from '../../components/screen';
@@ -15,7 +16,6 @@ import { ExportButton } from '../export/export-button';
 import { SaveButton } from '../saved/save-button';
 import { ShareButton } from '../share/share-button';
 import { useRecordUsage } from '../usage/use-record-usage';
-import { ActionRow } from './action-row';
 import { AwaitingSeries } from './awaiting-series';
 import { BelowFold } from './below-fold';
 import { Figures } from './figures';
@@ -23,6 +23,18 @@ import { Headline } from './headline';
 import { Metadata } from './metadata';
 import { useSelection } from './use-selection';
 import { words } from './words';
+
+const SaveAndFollow = memo(function SaveAndFollow(props: {
+  id: string;
+  themeId: string;
+}): ReactNode {
+  return (
+    <>
+      <SaveButton indicatorId={props.id} />
+      <FollowButton themeId={props.themeId} />
+    </>
+  );
+});
 
 export function IndicatorScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -69,11 +81,10 @@ export function IndicatorScreen(): ReactNode {
     >
       <Headline indicator={indicator} />
       {!source && result.status !== 'loading' && <MarkerLegend indicators={[indicator]} />}
-      <ActionRow>
-        <SaveButton indicatorId={id} />
-        <FollowButton themeId={indicator.themeId} />
+      <ChipRow>
+        <SaveAndFollow id={id} themeId={indicator.themeId} />
         {presentation && <ExportButton presentation={presentation} />}
-      </ActionRow>
+      </ChipRow>
       {source?.stale && <Notice icon="sync" message={say.stale} />}
       {source && presentation ? (
         <Figures key={id} source={source} presentation={presentation} onSelect={select} />

@@ -22,7 +22,11 @@ export function SaveButton({ indicatorId: id }: { indicatorId: string }): ReactN
   const say = words[language];
   const save = (): void => void saving.saveShown(id);
   const remove = (): void => saving.remove([id], say.removed(textOf(indicator, 'name', language)));
-  if (!entry) return <Chip icon="bookmark-outline" label={say.save} onPress={save} />;
+  if (!entry) {
+    return (
+      <Chip icon="bookmark-outline" label={say.save} spokenLabel={say.saveSpoken} onPress={save} />
+    );
+  }
   if (isOnDisk(entry)) {
     return <Chip selected icon="bookmark-check" label={say.saved} onPress={remove} />;
   }
