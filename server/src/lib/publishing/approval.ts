@@ -10,6 +10,7 @@ import { overlappingEmbargoes, underEmbargo } from './embargo-guard';
 import { wallTime } from './instant';
 import { mergeItems } from './merge-items';
 import { releasesAhead } from './release-plan';
+import { describeReversal, findReversals } from './reversals';
 import type { ReleaseRecord, Structure } from './structure';
 
 export interface Approval {
@@ -22,6 +23,8 @@ export interface Approval {
   despiteEmbargo?: boolean;
   /** The publisher confirmed that new periods go out before their release. */
   despiteRelease?: boolean;
+  /** The publisher confirmed that confidential, withdrawn or corrected figures go out. */
+  despiteCorrection?: boolean;
 }
 
 const REASON_NEEDED: Translated = {
@@ -85,7 +88,7 @@ export async function approve(
   db: PoolClient,
   { id, reason }: Draft,
   { time, published }: { time: string; published: Structure },
-  { despiteEmbargo, despiteRelease }: Approval,
+  { despiteEmbargo, despiteRelease, despiteCorrection }: Approval,
 ): Promise<void> {
   const { timeZone } = published;
   const { items } = await loadDraftItems(db, id, published);
@@ -93,8 +96,10 @@ export async function approve(
   await compareDraft(db, id);
   const embargoes = despiteEmbargo ? [] : await overlappingEmbargoes(db, id);
   const releases = despiteRelease ? [] : await releasesAhead(db, mergeItems(published, items));
+  const reversals = despiteCorrection ? [] : await findReversals(db);
   refuseAny([
     ...(await missingReasons(db, reason)),
+    ...question('despiteCorrection', reversals.map(describeReversal)),
     ...question(
       'despiteEmbargo',
       embargoes

@@ -52,12 +52,18 @@ export interface Overlap extends Embargo {
   example: string;
 }
 
+// The two lists keep the search to an index, however large the other drafts are.
 const OVERLAPS = `
+  with held as materialized (
+    select draft_id, indicator_id, period from draft_observations
+    where draft_id = any(array(select draft_id from embargoes where draft_id <> $1)) and alters
+      and indicator_id = any(array(
+        select distinct indicator_id from draft_observations where draft_id = $1)))
   select ${EMBARGO_COLUMNS}, count(*)::int, min(subject) as example
   from embargoes e join (
     select other.draft_id, indicator_id || ' ' || period as subject
-    from draft_observations own join draft_observations other using (indicator_id, period)
-    where own.draft_id = $1 and other.draft_id <> $1 and own.alters and other.alters
+    from draft_observations own join held other using (indicator_id, period)
+    where own.draft_id = $1 and own.alters
       and not (own.status = 'confidential' and own.base_value is not null)
     union all
     select other.draft_id, key from draft_items own join draft_items other using (kind, key)

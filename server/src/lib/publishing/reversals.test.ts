@@ -40,10 +40,14 @@ describe.each([
     expect((await figures('nights'))['2020-02']).toBe(110);
   });
 
-  it('is pointed out in a draft', async () => {
+  it('is pointed out in a draft, which the publisher must confirm', async () => {
     await correct(correction);
-    const { indicators } = await previewDraft(await draft(oldFile));
+    const id = await draft(oldFile);
+    const { indicators } = await previewDraft(id);
     expect(indicators[0].slips).toMatchObject([{ period: '2020-02', kind: slip, value: 110 }]);
+    expect(await problemsOf(publishDraft(id, by))).toMatchObject([{ field: 'despiteCorrection' }]);
+    await publishDraft(id, { ...by, despiteCorrection: true });
+    expect((await figures('nights'))['2020-02']).toBe(110);
   });
 });
 

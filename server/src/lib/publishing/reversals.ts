@@ -5,7 +5,7 @@ import type { ObservationInput } from './content';
 import type { Slip } from './slips';
 
 /** A figure that staff took down, and that a file from before then would bring back. */
-export interface Reversal extends Slip {
+interface Reversal extends Slip {
   indicatorId: string;
   kind: 'was-confidential' | 'was-corrected';
 }
@@ -32,32 +32,38 @@ export async function findReversals(db: Queryable): Promise<Reversal[]> {
 
 const CAUSES: Record<Reversal['kind'], Translated> = {
   'was-confidential': {
-    en: 'is confidential, and this row would make it public',
-    pt: 'é confidencial, e esta linha torná-lo-ia público',
+    en: 'is confidential, and would become public',
+    pt: 'é confidencial e passaria a ser público',
   },
   'was-corrected': {
-    en: 'was corrected or withdrawn, and this row would bring the old figure back',
-    pt: 'foi corrigido ou retirado, e esta linha reporia o valor antigo',
+    en: 'was corrected or withdrawn, and the old figure would come back',
+    pt: 'foi corrigido ou retirado, e o valor antigo seria reposto',
   },
 };
 
-/** For contents that nobody previews. */
+function subjectOf({ indicatorId, period }: Reversal | ObservationInput): string {
+  return `${indicatorId} ${period}`;
+}
+
+export function describeReversal(reversal: Reversal): Translated {
+  const { en, pt } = CAUSES[reversal.kind];
+  return { en: `${subjectOf(reversal)} ${en}.`, pt: `${subjectOf(reversal)} ${pt}.` };
+}
+
+/** For contents that no publisher approves. */
 export async function refuseReversals(db: Queryable, given: ObservationInput[]): Promise<void> {
   const reversals = await findReversals(db);
   if (reversals.length === 0) return;
-  const causes = new Map(
-    reversals.map(({ indicatorId, period, kind }) => [`${indicatorId} ${period}`, CAUSES[kind]]),
-  );
+  const causes = new Map(reversals.map((row) => [subjectOf(row), describeReversal(row)]));
   refuseAny(
-    given.flatMap(({ indicatorId, period, origin }) => {
-      const subject = `${indicatorId} ${period}`;
-      const cause = causes.get(subject);
+    given.flatMap((observation) => {
+      const cause = causes.get(subjectOf(observation));
       if (!cause) return [];
       const message = {
-        en: `${subject} ${cause.en}. Update the file or, if this is meant, say why with --reason.`,
-        pt: `${subject} ${cause.pt}. Atualize o ficheiro ou, se for intencional, indique o motivo com --reason.`,
+        en: `${cause.en} Update the file or, if this is meant, say why with --reason.`,
+        pt: `${cause.pt} Atualize o ficheiro ou, se for intencional, indique o motivo com --reason.`,
       };
-      return [{ origin, message }];
+      return [{ origin: observation.origin, message }];
     }),
   );
 }

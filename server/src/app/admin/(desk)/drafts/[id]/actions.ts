@@ -46,6 +46,7 @@ const approved = draft.extend({
   reasonEn: optionalText().default(''),
   despiteEmbargo: z.stringbool().default(false),
   despiteRelease: z.stringbool().default(false),
+  despiteCorrection: z.stringbool().default(false),
 });
 const embargo = z.discriminatedUnion('when', [
   approved.extend({ when: z.literal('own') }),
@@ -54,7 +55,14 @@ const embargo = z.discriminatedUnion('when', [
 ]);
 
 function approvalOf(input: z.output<typeof approved>, { actor }: Desk): Approval {
-  const { seenAt, reasonPt: pt, reasonEn: en, despiteEmbargo, despiteRelease } = input;
+  const {
+    seenAt,
+    reasonPt: pt,
+    reasonEn: en,
+    despiteEmbargo,
+    despiteRelease,
+    despiteCorrection,
+  } = input;
   // Also after a refusal, which may ask the publisher to look at what has changed.
   revalidatePath(`${LIST}/${input.id}`);
   return {
@@ -62,6 +70,7 @@ function approvalOf(input: z.output<typeof approved>, { actor }: Desk): Approval
     seenAt,
     despiteEmbargo,
     despiteRelease,
+    despiteCorrection,
     reason: pt === undefined ? undefined : { pt, en },
   };
 }

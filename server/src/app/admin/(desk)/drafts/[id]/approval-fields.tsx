@@ -5,8 +5,10 @@ import { FieldErrors } from '../../../../../components/form/form';
 import { useWords } from '../../../../../components/viewer';
 import { decisionWords } from './decision-words';
 
+const CONFIRMATIONS = ['despiteCorrection', 'despiteRelease', 'despiteEmbargo'] as const;
+
 /** Appears only once the server has said why it is needed, and holds only for that answer. */
-function Confirmation({ name }: { name: 'despiteRelease' | 'despiteEmbargo' }): ReactNode {
+function Confirmation({ name }: { name: (typeof CONFIRMATIONS)[number] }): ReactNode {
   const words = useWords(decisionWords);
   const question = use(FieldErrors)[name];
   const [confirmed, setConfirmed] = useState<string>();
@@ -44,8 +46,9 @@ export function ApprovalFields({ updatedAt }: { updatedAt: string }): ReactNode 
   return (
     <>
       <input type="hidden" name="seenAt" value={seenAt} />
-      <Confirmation name="despiteRelease" />
-      <Confirmation name="despiteEmbargo" />
+      {CONFIRMATIONS.map((name) => (
+        <Confirmation key={name} name={name} />
+      ))}
     </>
   );
 }

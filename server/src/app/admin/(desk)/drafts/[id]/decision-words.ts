@@ -36,6 +36,7 @@ export const decisionWords = defineWords({
     giveReason: 'Give the reason',
     discard: 'Discard the draft',
     discardHint: 'All that it holds is erased. Nothing public changes.',
+    despiteCorrection: 'Publish these figures all the same',
     despiteRelease: 'Let them out before their release',
     despiteEmbargo: 'Let them out before that embargo ends',
     doubts: (count: number): string =>
@@ -103,6 +104,7 @@ export const decisionWords = defineWords({
     giveReason: 'Indicar o motivo',
     discard: 'Eliminar o rascunho',
     discardHint: 'Tudo o que contém é apagado. Nada do que é público muda.',
+    despiteCorrection: 'Publicar estes valores mesmo assim',
     despiteRelease: 'Deixá-los sair antes da divulgação',
     despiteEmbargo: 'Deixá-los sair antes do fim desse embargo',
     doubts: (count) =>
