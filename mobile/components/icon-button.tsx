@@ -1,5 +1,5 @@
 import { radii } from '@miradouro/domain/design/tokens';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon, type IconName } from './icon';
 import { Touchable, type TouchableProps } from './touchable';
@@ -10,13 +10,17 @@ interface IconButtonProps extends Omit<TouchableProps, 'children' | 'style'> {
   color?: string;
 }
 
-export function IconButton({ icon, color, ...props }: IconButtonProps): ReactNode {
+export const IconButton = memo(function IconButton({
+  icon,
+  color,
+  ...props
+}: IconButtonProps): ReactNode {
   return (
     <Touchable {...props} style={styles.button}>
       <Icon name={icon} size={24} color={color} />
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },

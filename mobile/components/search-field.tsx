@@ -1,6 +1,6 @@
 import { radii, spacing } from '@miradouro/domain/design/tokens';
 import type { Href } from 'expo-router';
-import { useRef, type ReactNode } from 'react';
+import { memo, useCallback, useRef, type ReactNode } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { useWords } from '../lib/i18n/language';
 import { usePalette } from '../lib/theme/palette';
@@ -11,13 +11,13 @@ import { Text } from './text';
 import { Touchable } from './touchable';
 import { words } from './words';
 
-function Magnifier(): ReactNode {
+const Magnifier = memo(function Magnifier(): ReactNode {
   return (
     <View style={styles.magnifier}>
       <Icon name="magnify" color={usePalette().muted} />
     </View>
   );
-}
+});
 
 interface SearchFieldProps extends Pick<TextInputProps, 'autoFocus' | 'onSubmitEditing'> {
   label: string;
@@ -30,10 +30,11 @@ export function SearchField({ label, ...input }: SearchFieldProps): ReactNode {
   const { hairline, muted } = usePalette();
   const look = useInputLook();
   const field = useRef<TextInput>(null);
-  const clear = (): void => {
-    input.onChangeText('');
+  const { onChangeText } = input;
+  const clear = useCallback((): void => {
+    onChangeText('');
     field.current?.focus();
-  };
+  }, [onChangeText]);
   return (
     <View style={styles.frame}>
       <TextInput

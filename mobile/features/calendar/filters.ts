@@ -1,6 +1,6 @@
 import type { Theme } from '@miradouro/domain/api/catalog';
 import type { Release } from '@miradouro/domain/api/releases';
-import { queryTermsOf, termsOf } from '../search/search-terms';
+import { formsOf, queryTermsOf, termsOf } from '../search/search-terms';
 
 export interface Filters {
   /** `2027-01`, or null for all months. */
@@ -41,21 +41,21 @@ export function createReleaseFilter(
   const themeNames = new Map(themes.map(({ id, namePt, nameEn }) => [id, `${namePt} ${nameEn}`]));
   const knownTerms = new Map<string, string[]>();
 
-  function mentions(text: string, start: string): boolean {
+  function mentions(text: string, forms: string[]): boolean {
     const terms = knownTerms.get(text) ?? termsOf(text);
     knownTerms.set(text, terms);
-    return terms.some((term) => term.startsWith(start));
+    return terms.some((term) => forms.some((start) => term.startsWith(start)));
   }
 
   return ({ month, themeIds, query }) => {
-    const starts = queryTermsOf(query);
+    const typed = queryTermsOf(query).map(formsOf);
     const entries: Entry[] = [];
     const monthCounts = new Map<string, number>();
     const themeCounts = new Map<string, number>();
     for (const entry of all) {
       const { titlePt, titleEn, themeId } = entry.release;
       const texts = [titlePt, titleEn, themeNames.get(themeId) ?? ''];
-      const found = starts.every((start) => texts.some((text) => mentions(text, start)));
+      const found = typed.every((forms) => texts.some((text) => mentions(text, forms)));
       const inMonth = found && (month === null || month === entry.month);
       const inThemes = found && (themeIds.length === 0 || themeIds.includes(themeId));
       monthCounts.set(entry.month, (monthCounts.get(entry.month) ?? 0) + Number(inThemes));

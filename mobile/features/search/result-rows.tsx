@@ -1,23 +1,19 @@
-import type { Subtheme, Theme } from '@miradouro/domain/api/catalog';
+import type { Indicator, Publication, Subtheme, Theme } from '@miradouro/domain/api/catalog';
 import type { Release } from '@miradouro/domain/api/releases';
 import { formatDate, formatTime } from '@miradouro/domain/dates';
 import { textOf } from '@miradouro/domain/language';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { dotted } from '../../components/dotted';
+import { IndicatorRow } from '../../components/indicator-row';
 import { Row } from '../../components/row';
 import { useLanguage } from '../../lib/i18n/language';
 import { useCatalog } from '../../lib/sync/hooks';
 import { usePalette } from '../../lib/theme/palette';
 import { themeLook } from '../../lib/theme/theme-look';
+import { PublicationRow } from '../themes/publication-row';
 import { words as themeWords } from '../themes/words';
 
-export function AreaRow({
-  area,
-  onPress,
-}: {
-  area: Theme | Subtheme;
-  onPress: () => void;
-}): ReactNode {
+function AreaRow({ area, onPress }: { area: Theme | Subtheme; onPress: () => void }): ReactNode {
   const language = useLanguage();
   const say = themeWords[language];
   const isSubtheme = 'themeId' in area;
@@ -37,13 +33,7 @@ export function AreaRow({
   );
 }
 
-export function ReleaseResult({
-  release,
-  onPress,
-}: {
-  release: Release;
-  onPress: () => void;
-}): ReactNode {
+function ReleaseResult({ release, onPress }: { release: Release; onPress: () => void }): ReactNode {
   const language = useLanguage();
   const theme = useCatalog()?.themeById.get(release.themeId);
   return (
@@ -56,3 +46,22 @@ export function ReleaseResult({
     />
   );
 }
+
+export type Result = Indicator | Theme | Subtheme | Release | Publication;
+
+export function isIndicator(item: Result): item is Indicator {
+  return 'sparkline' in item;
+}
+
+interface ResultRowProps {
+  item: Result;
+  onPress: () => void;
+}
+
+export const ResultRow = memo(function ResultRow({ item, onPress }: ResultRowProps): ReactNode {
+  if (isIndicator(item))
+    return <IndicatorRow indicator={item} href={`/indicator/${item.id}`} onPress={onPress} />;
+  if ('scheduledAt' in item) return <ReleaseResult release={item} onPress={onPress} />;
+  if ('publishedAt' in item) return <PublicationRow publication={item} onPress={onPress} />;
+  return <AreaRow area={item} onPress={onPress} />;
+});

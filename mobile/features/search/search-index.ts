@@ -1,8 +1,8 @@
 import type { Catalog } from '@miradouro/domain/api/catalog';
 import type { Release } from '@miradouro/domain/api/releases';
-import { textOf, type Language } from '@miradouro/domain/language';
-import MiniSearch, { type SearchOptions } from 'minisearch';
-import { queryTermsOf, termsOf, typosForgiven } from './search-terms';
+import { authorityText, textOf, type Language } from '@miradouro/domain/language';
+import { queryTermsOf, termsOf } from './search-terms';
+import { indexWords, type Texts, type Weights } from './word-index';
 
 export type Group = 'indicators' | 'themes' | 'releases' | 'publications';
 
@@ -10,26 +10,21 @@ export type Group = 'indicators' | 'themes' | 'releases' | 'publications';
 export type Matches = Map<Group, string[]>;
 export type SearchIndex = (query: string) => Matches;
 
-interface Entry {
+interface Entry extends Texts {
   group: Group;
   itemId: string;
-  name: string;
-  /** The name in the other language. */
-  translation: string;
-  /** The definition, theme and subtheme. */
-  context: string;
+  wordCount: number;
+  /** The "GDP" that ends "Gross domestic product (GDP)", and stands for the whole name. */
+  initials: string | undefined;
 }
 
-const FIELD_WEIGHTS = { name: 10, translation: 2, context: 1 };
 const GROUP_WEIGHTS: Record<Group, number> = {
   indicators: 1,
   themes: 1,
   releases: 0.3,
   publications: 0.3,
 };
-const SAME_START_WEIGHT = 1.4;
-/** One or two letters start a word in nearly every definition. */
-const LETTERS_FOR_ALL_FIELDS = 3;
+const YEAR = /^(19|20)\d{0,2}$/;
 
 function entriesOf(catalog: Catalog, releases: readonly Release[], language: Language): Entry[] {
   const other = language === 'pt' ? 'en' : 'pt';
@@ -38,13 +33,18 @@ function entriesOf(catalog: Catalog, releases: readonly Release[], language: Lan
     item: { id: string } & Record<`${NoInfer<Field>}${'Pt' | 'En'}`, string>,
     field: Field,
     context = '',
-  ): Entry => ({
-    group,
-    itemId: item.id,
-    name: textOf(item, field, language),
-    translation: textOf(item, field, other),
-    context,
-  });
+  ): Entry => {
+    const name = textOf(item, field, language);
+    return {
+      group,
+      itemId: item.id,
+      name,
+      translation: textOf(item, field, other),
+      context,
+      wordCount: termsOf(name).length,
+      initials: /\(([A-Z]+)\)$/.exec(name)?.[1]?.toLowerCase(),
+    };
+  };
   const areas = [...catalog.themes, ...catalog.subthemes].map((area) =>
     entry('themes', area, 'name'),
   );
@@ -67,41 +67,41 @@ function entriesOf(catalog: Catalog, releases: readonly Release[], language: Lan
   ];
 }
 
-/** Builds the index in slices, so that typing is never held up by it. */
+/** What has every word, with the words' weights added up. */
+function inAll([first = new Map(), ...others]: Weights[]): [place: number, weight: number][] {
+  return [...first]
+    .filter(([place]) => others.every((other) => other.has(place)))
+    .map(([place, weight]) => [
+      place,
+      others.reduce((sum, other) => sum + (other.get(place) ?? 0), weight),
+    ]);
+}
+
 export async function buildSearchIndex(
   catalog: Catalog,
   releases: readonly Release[],
   language: Language,
 ): Promise<SearchIndex> {
-  const entries = entriesOf(catalog, releases, language).map((entry, id) => ({
-    ...entry,
-    id,
-    firstTerm: termsOf(entry.name)[0] ?? '',
-  }));
-  const index = new MiniSearch({ fields: Object.keys(FIELD_WEIGHTS), tokenize: termsOf });
-  await index.addAllAsync(entries, { chunkSize: 100 });
+  const entries = entriesOf(catalog, releases, language);
+  const lookUp = await indexWords(entries);
+  const region = termsOf(authorityText(catalog.authority, 'region', language));
 
   return (query) => {
     const terms = queryTermsOf(query);
-    const exactly: SearchOptions = {
-      tokenize: () => terms,
-      combineWith: 'AND',
-      prefix: true,
-      boost: FIELD_WEIGHTS,
-      ...(terms.join('').length < LETTERS_FOR_ALL_FIELDS && { fields: ['name'] }),
-    };
-    // Near misses count only when nothing else matches, or "imports" would find "exports".
-    const exact = index.search(query, exactly);
-    const hits =
-      exact.length > 0 ? exact : index.search(query, { ...exactly, fuzzy: typosForgiven });
+    // Every figure is about the region and some year, though few names say so.
+    const subject = terms.filter((term) => !YEAR.test(term) && !region.includes(term));
+    let hits = inAll(terms.map(lookUp));
+    if (hits.length === 0 && subject.length < terms.length) hits = inAll(subject.map(lookUp));
 
-    const ranked = hits.flatMap(({ id, score }) => {
-      const entry = entries[id as number];
+    const ranked = hits.flatMap(([place, weight]) => {
+      const entry = entries[place];
       if (!entry) return [];
-      const start = entry.firstTerm.startsWith(terms[0] ?? '') ? SAME_START_WEIGHT : 1;
-      return { entry, score: score * start * GROUP_WEIGHTS[entry.group] };
+      const shareOfName =
+        entry.initials === terms.join() ? 1 : Math.min(1, terms.length / entry.wordCount);
+      return { entry, place, score: weight * (1 + shareOfName) * GROUP_WEIGHTS[entry.group] };
     });
-    ranked.sort((a, b) => b.score - a.score || a.entry.id - b.entry.id);
+    // Among equals the catalog's order decides, since it puts the main series first.
+    ranked.sort((a, b) => b.score - a.score || a.place - b.place);
 
     const matches: Matches = new Map();
     for (const { entry } of ranked) {

@@ -17,3 +17,20 @@ test('with no results, offers the request form filled in', async () => {
   await userEvent.press(await screen.findByRole('link', { name: 'Request this indicator' }));
   expect(address()).toBe('/settings/request?title=whales');
 });
+
+test('with a word too many, offers the search without it', async () => {
+  await renderInApp(<SearchScreen />);
+  type('resident whales');
+  await userEvent.press(await screen.findByRole('button', { name: 'resident' }));
+  expect(await screen.findByLabelText(/^Resident population, /)).toBeOnTheScreen();
+});
+
+test('remembers the words last typed, though the results stayed the same', async () => {
+  await renderInApp(<SearchScreen />);
+  type('resid');
+  await screen.findByLabelText(/^Resident population, /);
+  type('resident');
+  fireEvent(screen.getByRole('searchbox'), 'submitEditing');
+  type('');
+  expect(await screen.findByRole('button', { name: 'resident' })).toBeOnTheScreen();
+});

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { Button } from '../../components/button';
-import { Card } from '../../components/card';
 import { EmptyState } from '../../components/empty-state';
-import { Row } from '../../components/row';
 import { Section } from '../../components/section';
 import { useWords } from '../../lib/i18n/language';
+import { SearchChoices } from './search-choices';
 import { useRecentSearches } from './use-recent-searches';
 import { words } from './words';
 
@@ -16,11 +15,7 @@ export function SearchStart({ onChoose }: { onChoose: (query: string) => void })
     return <EmptyState icon="magnify" title={say.startTitle} message={say.startMessage} />;
   return (
     <Section title={say.recent}>
-      <Card flush>
-        {searches.map((query) => (
-          <Row key={query} icon="history" title={query} onPress={() => onChoose(query)} />
-        ))}
-      </Card>
+      <SearchChoices icon="history" searches={searches} onChoose={onChoose} />
       <Button kind="text" label={say.forget} onPress={forget} />
     </Section>
   );

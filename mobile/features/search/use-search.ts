@@ -7,6 +7,7 @@ import { useData } from '../../lib/data-context';
 import { useLanguage } from '../../lib/i18n/language';
 import { useCatalog } from '../../lib/sync/hooks';
 import { useUpcoming } from '../calendar/use-upcoming';
+import { broaderSearches } from './broader-searches';
 import { buildSearchIndex, type Group, type Matches } from './search-index';
 
 export interface SearchResults {
@@ -19,6 +20,8 @@ export interface SearchResults {
   /** Those still to come, soonest first. */
   releases: Release[];
   publications: Publication[];
+  /** What to try when nothing was found. */
+  broader: string[];
 }
 
 /** Searches what is on the device, so it needs no network. */
@@ -53,6 +56,7 @@ export function useSearch(query: string): SearchResults {
       ),
     };
     const groups = [...matches.keys()].filter((group) => results[group].length > 0);
-    return { ...results, groups, ready: index !== undefined };
+    const broader = index && groups.length === 0 ? broaderSearches(query, index) : [];
+    return { ...results, groups, broader, ready: index !== undefined };
   }, [index, query, catalog, upcoming]);
 }

@@ -18,6 +18,7 @@ export const words = defineWords({
     startMessage: 'Type a subject, such as population, unemployment or tourism.',
     nothingFor: (query: string) => `No results for “${query}”`,
     nothingMessage: 'Try fewer or more general words, or ask for it to be published.',
+    broader: 'Broader searches',
     request: 'Request this indicator',
   },
   pt: {
@@ -37,6 +38,7 @@ export const words = defineWords({
     startMessage: 'Escreva um assunto, como população, desemprego ou turismo.',
     nothingFor: (query: string) => `Sem resultados para «${query}»`,
     nothingMessage: 'Use menos palavras ou termos mais gerais, ou peça que seja publicado.',
+    broader: 'Pesquisas mais gerais',
     request: 'Pedir este indicador',
   },
 });
