@@ -1,6 +1,6 @@
 import { useFonts } from 'expo-font';
 import { SplashScreen } from 'expo-router';
-import { useEffect, type ReactNode } from 'react';
+import { memo, useEffect, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { ICON_FONT_FILE } from '../../components/icon';
 import { DataProvider } from '../../lib/data-provider';
@@ -12,12 +12,13 @@ import { ScreenStack } from './screen-stack';
 
 void SplashScreen.preventAutoHideAsync();
 
-function Screens(): ReactNode {
+/** Not redrawn when the fonts arrive. */
+const Screens = memo(function Screens(): ReactNode {
   usePrefetchedScreens();
   useEffect(() => void SplashScreen.hideAsync(), []);
   useAlerts();
   return <ScreenStack />;
-}
+});
 
 export function RootLayout(): ReactNode {
   const [loaded, error] = useFonts({ ...FONT_FILES, ...ICON_FONT_FILE });
