@@ -17,7 +17,7 @@ import {
 import { beforeEach } from 'vitest';
 import { withTestDatabase } from './database';
 
-export const OPERATOR: Actor = { kind: 'command-line', name: 'operator' };
+const OPERATOR: Actor = { kind: 'command-line', name: 'operator' };
 export const STAFF: Actor = { kind: 'staff', name: 'Ana' };
 
 const PUBLIC_TABLES =

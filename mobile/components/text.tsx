@@ -18,7 +18,7 @@ const VARIANTS = {
   tab: { fontFamily: FONTS.semibold, size: 11, leading: 14 },
 } as const;
 
-export type Tone = 'text' | 'muted' | 'accent' | 'onAccent' | 'failed' | 'synced';
+type Tone = 'text' | 'muted' | 'accent' | 'onAccent' | 'failed' | 'synced';
 
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof VARIANTS;

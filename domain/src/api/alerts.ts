@@ -6,7 +6,7 @@ import { catalogVersionSchema, codeSchema, periodSchema, webAddressSchema } from
 export const ALERT_KINDS = ['indicator', 'publication', 'figures'] as const;
 export type AlertKind = (typeof ALERT_KINDS)[number];
 
-export const announcementSchema = z.object({
+const announcementSchema = z.object({
   /** `kind:itemId`, with `:period` for figures. Each key is announced once. */
   key: z.string(),
   kind: z.enum(ALERT_KINDS),

@@ -11,7 +11,7 @@ import {
 
 // A text that was not given is an empty string. English ones fall back to Portuguese.
 
-export const authoritySchema = z.object({
+const authoritySchema = z.object({
   name: z.string(),
   nameEn: z.string(),
   region: z.string(),
@@ -27,7 +27,7 @@ export const authoritySchema = z.object({
 });
 export type Authority = z.infer<typeof authoritySchema>;
 
-export const themeSchema = z.object({
+const themeSchema = z.object({
   id: codeSchema,
   code: codeSchema,
   namePt: z.string(),
@@ -38,7 +38,7 @@ export const themeSchema = z.object({
 });
 export type Theme = z.infer<typeof themeSchema>;
 
-export const subthemeSchema = z.object({
+const subthemeSchema = z.object({
   /** `theme:code`, since two themes may each have a subtheme with the same code. */
   id: z.string(),
   code: codeSchema,
@@ -79,7 +79,7 @@ export const indicatorSchema = z.object({
 });
 export type Indicator = z.infer<typeof indicatorSchema>;
 
-export const retiredIndicatorSchema = z.object({
+const retiredIndicatorSchema = z.object({
   id: codeSchema,
   namePt: z.string(),
   nameEn: z.string(),
@@ -89,7 +89,7 @@ export const retiredIndicatorSchema = z.object({
 });
 export type RetiredIndicator = z.infer<typeof retiredIndicatorSchema>;
 
-export const publicationSchema = z.object({
+const publicationSchema = z.object({
   id: codeSchema,
   titlePt: z.string(),
   titleEn: z.string(),

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { STATUSES } from '../figures/status';
 import { codeSchema, instantSchema, periodSchema } from './fields';
 
-export const observationSchema = z.object({
+const observationSchema = z.object({
   period: periodSchema,
   value: z.number().nullable(),
   status: z.enum(STATUSES),
@@ -11,7 +11,7 @@ export const observationSchema = z.object({
 });
 export type Observation = z.infer<typeof observationSchema>;
 
-export const revisionSchema = z.object({
+const revisionSchema = z.object({
   period: periodSchema,
   previousValue: z.number(),
   previousStatus: z.enum(STATUSES),

@@ -4,7 +4,7 @@ import { catalogVersionSchema, codeSchema, instantSchema } from './fields';
 export const RELEASE_STATES = ['scheduled', 'published', 'postponed'] as const;
 export type ReleaseState = (typeof RELEASE_STATES)[number];
 
-export const releaseSchema = z.object({
+const releaseSchema = z.object({
   id: codeSchema,
   titlePt: z.string(),
   titleEn: z.string(),

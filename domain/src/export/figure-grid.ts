@@ -4,7 +4,7 @@ import { exportWords } from './words';
 
 export type GridCell = string | number | null;
 
-export interface GridColumn {
+interface GridColumn {
   heading: string;
   /** Set for a column of numbers. */
   decimals?: number;

@@ -5,7 +5,7 @@ export const VIEWS = ['values', 'year-change', 'index', 'years'] as const;
 export type View = (typeof VIEWS)[number];
 
 export const CHART_KINDS = ['line', 'bar'] as const;
-export type ChartKind = (typeof CHART_KINDS)[number];
+type ChartKind = (typeof CHART_KINDS)[number];
 
 /** How the reader chose to see a series. It is kept in the address, in the app and on the server. */
 export interface Selection {

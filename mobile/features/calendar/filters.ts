@@ -12,7 +12,7 @@ export interface Filters {
 
 export const NO_FILTERS: Filters = { month: null, themeIds: [], query: '' };
 
-export interface Entry {
+interface Entry {
   release: Release;
   month: string;
 }

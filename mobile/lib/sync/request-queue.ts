@@ -29,7 +29,7 @@ export type OwnRequest = z.infer<typeof ownRequestSchema>;
 const FORMAT = { version: 1, schema: ownRequestSchema };
 
 export type RequestFields = Omit<IndicatorRequest, 'localId'>;
-export type Submission = { localId: string } | { problem: 'duplicate' | 'storage' };
+type Submission = { localId: string } | { problem: 'duplicate' | 'storage' };
 
 export interface RequestQueue {
   store: StoreApi<ReadonlyMap<string, OwnRequest>>;

@@ -7,7 +7,7 @@ import { packedSeriesSchema, unpackSeries, type PackedSeries } from '../storage/
 import type { CatalogView } from './catalog-view';
 
 /** What gives the numbers their meaning. A later catalog may state another unit. */
-export const measureSchema = indicatorSchema.pick({
+const measureSchema = indicatorSchema.pick({
   unit: true,
   unitEn: true,
   decimals: true,

@@ -3,7 +3,7 @@ import type { SignSource } from '../readers/signs/tables';
 import { sayOfFetch } from './words';
 
 /** What staff type to name a table at a service. */
-export interface TableQuery {
+interface TableQuery {
   /** An address, or the table's code at a service that we know. */
   address: string;
   /** The part of the table that is wanted, in the service's own terms. */

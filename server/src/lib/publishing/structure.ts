@@ -14,8 +14,8 @@ import {
 
 type Stored<Input> = Required<Omit<Input, 'origin'>>;
 
-export type ThemeRecord = Stored<ThemeInput> & { position: number };
-export type SubthemeRecord = Stored<SubthemeInput> & { position: number };
+type ThemeRecord = Stored<ThemeInput> & { position: number };
+type SubthemeRecord = Stored<SubthemeInput> & { position: number };
 export type PublicationRecord = Stored<PublicationInput>;
 
 export interface IndicatorRecord extends Stored<IndicatorInput> {

@@ -6,7 +6,7 @@ import { isEdited } from './write-items';
 
 export type ValueCounts = Record<ValueOutcome, number>;
 
-export interface ItemOutcomes {
+interface ItemOutcomes {
   /** Codes. */
   new: string[];
   revised: string[];

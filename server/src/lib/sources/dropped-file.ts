@@ -15,7 +15,7 @@ import { figuresOf, requireMatched, requireSeries } from './series-content';
 import { previewSeries, unclearSheetsOf, type SeriesPreview } from './series-preview';
 import { sayOfSeries } from './words';
 
-export interface SeriesFilePreview extends SeriesPreview {
+interface SeriesFilePreview extends SeriesPreview {
   rememberedFrom?: Pick<FileMemory, 'fileName' | 'usedAt' | 'sameName'>;
 }
 

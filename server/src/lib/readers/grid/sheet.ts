@@ -1,7 +1,7 @@
 import { foldText } from '@miradouro/domain/text';
 
 /** A number whose format shows a sign beside it. */
-export interface SignedNumber {
+interface SignedNumber {
   value: number;
   sign: string;
 }

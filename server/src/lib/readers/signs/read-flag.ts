@@ -2,7 +2,7 @@ import { remember } from '../remember';
 import { meaningsInWords, plainSign, type Legend } from './legend';
 import { COMMON_SIGNS, SIGN_TABLES, type SignMeaning, type SignSource } from './tables';
 
-export interface FlagReading {
+interface FlagReading {
   meanings: SignMeaning[];
   /** The signs that staff must explain. */
   unknown: string[];
