@@ -24,6 +24,7 @@ test('an app that saved an indicator is told of a withdrawn value and of its ret
   await publishNow(page, { pt: 'Levantamento anulado', en: 'The survey was annulled' });
   const newestRow = app.getByRole('table').getByRole('row').nth(1);
   await expect(newestRow.getByRole('cell').first()).not.toContainText(/\d/);
+  await expect(newestRow).toHaveAccessibleName(/withdrawn/);
   await newestRow.getByRole('button').click();
   await expect(app.getByRole('dialog')).toContainText(/Until.*km².*The survey was annulled/);
 
