@@ -3,7 +3,7 @@ import { refuse } from '../problems';
 
 // What an edit form would write back. Counts and the like change without anyone editing.
 const EDITED_FIELDS = `namePt nameEn titlePt titleEn icon themeId subthemeCode definitionPt
-  definitionEn unit unitEn periodicity decimals source publishedAt url scheduledAt indicatorIds name
+  definitionEn unit unitEn periodicity decimals source publishedAt url indicatorIds name
   region regionEn notice noticeEn contact website licence timeZone headlineIndicatorId`.split(
   /\s+/,
 );
