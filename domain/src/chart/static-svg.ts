@@ -60,7 +60,10 @@ function drawShape({ path, filled, dash, opacity, series }: Shape, colours: Char
 
 function plotBlock(geometry: ChartGeometry, colours: ChartColours): Block {
   const { plot, valueTicks, periodTicks, shapes, breaks, fontSize, height } = geometry;
-  const grid = valueTicks.map(({ y }) => `M${plot.left} ${y}H${plot.right}`).join('');
+  const grid = valueTicks.map(({ y, value }, index) => {
+    const stroke = value === 0 && index > 0 ? colours.muted : colours.hairline;
+    return markup`<path d="M${plot.left} ${y}H${plot.right}" stroke="${stroke}"/>`;
+  });
   const breakRules = breaks.map((x) => `M${x} ${plot.top}V${plot.bottom}`).join('');
   const labels = (ticks: { label: string; labelX: number; labelY: number }[]): Markup[] =>
     ticks.map(
@@ -69,7 +72,7 @@ function plotBlock(geometry: ChartGeometry, colours: ChartColours): Block {
   return {
     height,
     drawing: markup`
-      <path d="${grid}" stroke="${colours.hairline}"/>
+      ${grid}
       <path d="${breakRules}" stroke="${colours.muted}" stroke-dasharray="${BREAK_DASH}"/>
       <g font-size="${fontSize}" fill="${colours.muted}">
         <g text-anchor="end">${labels(valueTicks)}</g>
@@ -90,7 +93,11 @@ export function chartBlock(
   const notes = chartNotes(presentation);
   if (geometry.shapes.length === 0) {
     const { nothingToDraw } = chartWords[presentation.language];
-    return { ...textBlock(nothingToDraw, style), height: frame.height };
+    const { drawing } = textBlock(nothingToDraw, style);
+    return {
+      height: frame.height,
+      drawing: markup`<g transform="translate(0 ${frame.height / 2 - frame.fontSize})">${drawing}</g>`,
+    };
   }
   const lines = presentation.columns.filter(({ plotted }) => plotted);
   const keys = lines.map(({ heading }, series): Block => {

@@ -57,7 +57,7 @@ describe('the chart image', () => {
   test('explains its break, its dashes and its confidential gap', () => {
     const entries = [1, { value: 5, break: true }, 'c', 4, { value: 6, status: 'estimate' }];
     expect(chartCard(reportOf(sourceOf('2020', entries))).svg).toContain(
-      '>Vertical line: break in series (2021). Dashed: estimate. Confidential values are not drawn.<',
+      '>Vertical line: break in series (2021). Dashed or fainter: estimate. Confidential values left out.<',
     );
   });
 

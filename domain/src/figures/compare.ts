@@ -25,7 +25,7 @@ const compareWords = defineWords({
     base: (name: string, inPeriod: string) =>
       `Different units are compared as an index, but “${name}” is zero or negative ${inPeriod}, the first period in common.`,
     indexed: (inPeriod: string) =>
-      `These are not measured in the same unit, so each is set to 100 ${inPeriod}. The lines compare change, not size.`,
+      `These have no scale in common, so each is set to 100 ${inPeriod}. The lines compare change, not size.`,
     widened: 'A longer range is shown, because the one chosen has no period in common.',
   },
   pt: {
@@ -36,7 +36,7 @@ const compareWords = defineWords({
     base: (name, inPeriod) =>
       `Unidades diferentes comparam-se em índice, mas «${name}» é zero ou negativo ${inPeriod}, o primeiro período em comum.`,
     indexed: (inPeriod) =>
-      `Como não se medem na mesma unidade, cada indicador vale 100 ${inPeriod}. As linhas comparam a evolução, não a dimensão.`,
+      `Como não têm uma escala comum, cada indicador vale 100 ${inPeriod}. As linhas comparam a evolução, não a dimensão.`,
     widened: 'É mostrado um intervalo maior, porque o escolhido não tem períodos em comum.',
   },
 });

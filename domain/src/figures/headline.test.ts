@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { anySource, sourceOf } from '../../testing/figures';
 import { formatHeadlineChange } from './headline-change';
+import { headlineFacts } from './headline-facts';
 
 const changeOf = (start, entries, facts = {}, language = 'en') =>
   formatHeadlineChange(sourceOf(start, entries, facts).indicator, language);
@@ -21,6 +22,14 @@ describe('the latest value', () => {
       }),
     );
   });
+});
+
+it.each([
+  [{ value: 1.5, status: 'provisional' }, '%', ['%', 'p', '2024']],
+  [{ value: 15, status: 'estimate' }, 'pessoas', ['e', 'pessoas', '2024']],
+  ['c', 'euros', ['confidencial', 'euros', '2024']],
+])('sets the facts of %j in %s beside it', (entry, unit, facts) => {
+  expect(headlineFacts(sourceOf('2024', [entry], { unit }).indicator, 'pt')).toEqual(facts);
 });
 
 describe('the headline change', () => {

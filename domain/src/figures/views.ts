@@ -32,7 +32,7 @@ export function periodRows(
   };
 }
 
-export function valueColumn(indicator: Indicator, language: Language): Column {
+function valueColumn(indicator: Indicator, language: Language): Column {
   return {
     key: 'value',
     heading: figureWords[language].value,
@@ -87,7 +87,8 @@ export function changeTable(
   };
   const percent: Column = {
     key: 'percent',
-    heading: '%',
+    // Beside values in per cent, a bare "%" would be taken for them.
+    heading: points ? `${words.change} (%)` : '%',
     unit: '%',
     decimals: 1,
     plotted: !value.plotted && !drawsAbsolute,

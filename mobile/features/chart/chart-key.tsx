@@ -1,4 +1,5 @@
 import type { ChartGeometry } from '@miradouro/domain/chart/geometry';
+import { breakPeriods } from '@miradouro/domain/chart/notes';
 import { BREAK_DASH, keyShapes } from '@miradouro/domain/chart/shapes';
 import { spacing } from '@miradouro/domain/design/tokens';
 import { plottedCells, type Presentation, type Row } from '@miradouro/domain/figures/presentation';
@@ -61,6 +62,7 @@ export function ChartKey({ presentation, row, geometry }: ChartKeyProps): ReactN
           </Swatch>
           <Text variant="caption" tone="muted" style={styles.name}>
             {figureWords[presentation.language].break}
+            {lines.length > 1 && ` (${breakPeriods(presentation)})`}
           </Text>
         </View>
       )}

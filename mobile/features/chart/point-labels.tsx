@@ -1,7 +1,7 @@
 import type { ChartGeometry } from '@miradouro/domain/chart/geometry';
 import type { Presentation, Row } from '@miradouro/domain/figures/presentation';
 import { speakPoint } from '@miradouro/domain/figures/spoken';
-import { memo, type ReactNode } from 'react';
+import { memo, useDeferredValue, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useGradually } from './use-gradually';
 import { words } from './words';
@@ -17,11 +17,7 @@ interface PointLabelsProps {
   plot: ChartGeometry['plot'];
 }
 
-/** An unseen, labelled strip over each point, for a browser's screen reader to walk. */
-export const PointLabels = memo(function PointLabels({
-  presentation,
-  plot,
-}: PointLabelsProps): ReactNode {
+const Strips = memo(function Strips({ presentation, plot }: PointLabelsProps): ReactNode {
   const rows = useGradually(presentation.rows, 0);
   return (
     <View
@@ -38,6 +34,11 @@ export const PointLabels = memo(function PointLabels({
     </View>
   );
 });
+
+/** An unseen, labelled strip over each point, for a browser's screen reader to walk. */
+export function PointLabels({ presentation, plot }: PointLabelsProps): ReactNode {
+  return <Strips presentation={useDeferredValue(presentation)} plot={useDeferredValue(plot)} />;
+}
 
 const styles = StyleSheet.create({
   strips: { position: 'absolute', top: 0, flexDirection: 'row', pointerEvents: 'none' },

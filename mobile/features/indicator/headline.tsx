@@ -1,7 +1,7 @@
 import type { Indicator } from '@miradouro/domain/api/catalog';
 import { formatDate, formatDay, spellDate } from '@miradouro/domain/dates';
 import { formatHeadlineChange } from '@miradouro/domain/figures/headline-change';
-import { statusWords } from '@miradouro/domain/figures/status';
+import { headlineFacts } from '@miradouro/domain/figures/headline-facts';
 import { isThisYear } from 'date-fns/isThisYear';
 import { parseISO } from 'date-fns/parseISO';
 import { memo, type ReactNode } from 'react';
@@ -16,9 +16,8 @@ import { words } from './words';
 /** The latest value, its change on a year before, and when the next is due. */
 export const Headline = memo(function Headline({ indicator }: { indicator: Indicator }): ReactNode {
   const language = useLanguage();
-  const { text, marker, unit, period, spoken } = latestFigure(indicator, language);
+  const { text, period, spoken } = latestFigure(indicator, language);
   const change = formatHeadlineChange(indicator, language);
-  const isConfidential = indicator.latestStatus === 'confidential';
   const due = indicator.nextRelease;
   const next = (write: typeof formatDate): string | null =>
     due && `${words[language].nextRelease.toLowerCase()} ${write(due, language)}`;
@@ -37,7 +36,7 @@ export const Headline = memo(function Headline({ indicator }: { indicator: Indic
       <View style={styles.figure}>
         <BigNumber text={text} />
         <Text variant="small" tone="muted" style={styles.facts}>
-          {dotted(isConfidential ? statusWords[language].confidential : marker, unit, period)}
+          {indicator.latestPeriod === '' ? period : dotted(...headlineFacts(indicator, language))}
         </Text>
       </View>
       {trail !== '' && (

@@ -11,12 +11,12 @@ import {
 import { exportWords } from '@miradouro/domain/export/words';
 import { formatValue } from '@miradouro/domain/figures/format';
 import { formatHeadlineChange } from '@miradouro/domain/figures/headline-change';
-import { formatPeriod } from '@miradouro/domain/figures/period';
+import { headlineFacts } from '@miradouro/domain/figures/headline-facts';
 import { rowsForReading } from '@miradouro/domain/figures/presentation';
 import { selectionQuery, viewsFor, type Selection } from '@miradouro/domain/figures/selection';
 import { RANGES } from '@miradouro/domain/figures/series';
 import { figureWords } from '@miradouro/domain/figures/words';
-import { authorityText, unitOf } from '@miradouro/domain/language';
+import { authorityText } from '@miradouro/domain/language';
 import { markup, type Markup } from '@miradouro/domain/markup';
 import { pageMetadata } from './metadata';
 import { SCREEN_STYLE } from './style';
@@ -30,13 +30,12 @@ const WIDE_CHART = { width: 694, height: 300, fontSize: 13 };
 function latestFigure({ indicator, presentation: { language } }: Subject): Markup | null {
   const { latestValue: value, latestStatus: status, latestPeriod, decimals } = indicator;
   if (latestPeriod === '') return null;
-  const { text, marker } = formatValue({ value, status }, decimals, language);
-  const details = [marker, unitOf(indicator, language), formatPeriod(latestPeriod, language)];
+  const { text } = formatValue({ value, status }, decimals, language);
   const change = formatHeadlineChange(indicator, language);
   return markup`
     <p class="latest">
       <strong style="--digits:${text.length}">${text}</strong>
-      <span>${details.filter(Boolean).join(' · ')}</span>
+      <span>${headlineFacts(indicator, language).join(' · ')}</span>
     </p>
     ${change && markup`<p class="change"><b>${change.amount}</b> ${change.reference}</p>`}`;
 }

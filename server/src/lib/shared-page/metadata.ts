@@ -65,6 +65,7 @@ export function pageMetadata(subject: Subject): Markup {
   );
   return markup`
     <meta name="description" content="${summary}">
+    <link rel="icon" href="/favicon.svg">
     <link rel="canonical" href="${canonicalAddress(origin, indicator.id, language)}">
     ${translations}
     <meta property="og:type" content="website">
