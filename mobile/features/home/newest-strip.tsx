@@ -56,8 +56,10 @@ function NewTile({ item, catalog }: { item: NewItem; catalog: CatalogView }): Re
 export function NewestStrip({ catalog }: { catalog: CatalogView }): ReactNode {
   const bleed = useBleed();
   const items = useMemo(() => newestItems(catalog, TILES), [catalog]);
+  const say = useWords(words);
+  if (items.length === 0) return null;
   return (
-    <Section title={useWords(words).newest}>
+    <Section title={say.newest}>
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={bleed === 0}

@@ -8,8 +8,9 @@ const indicator = (id, themeId, day, latestPeriod = '2026') => ({
   lastUpdated: `2027-01-0${day}T11:00:00Z`,
 });
 
-test('the latest come first, spread over themes, and empty series stay out', () => {
+test('the latest come first, spread over themes, and the headline and empty series stay out', () => {
   const indicators = [
+    indicator('residents', 'population', 6),
     indicator('births', 'population', 1),
     indicator('nights', 'tourism', 5),
     indicator('guests', 'tourism', 5),
@@ -24,6 +25,7 @@ test('the latest come first, spread over themes, and empty series stay out', () 
       publishedAt: '2027-01-03T11:00:00Z',
     },
   ];
-  const ids = newestItems({ indicators, publications }, 5).map(({ id }) => id);
+  const authority = { headlineIndicatorId: 'residents' };
+  const ids = newestItems({ authority, indicators, publications }, 5).map(({ id }) => id);
   expect(ids).toEqual(['nights', 'jobs', 'yearbook', 'births', 'guests']);
 });

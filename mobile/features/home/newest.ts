@@ -8,11 +8,15 @@ export function isPublication(item: NewItem): item is Publication {
 
 /** Latest first, with one item for each theme and moment before any of them has a second. */
 export function newestItems(
-  { indicators, publications }: Pick<Catalog, 'indicators' | 'publications'>,
+  { authority, indicators, publications }: Catalog,
   count: number,
 ): NewItem[] {
   const turnsTaken = new Map<string, number>();
-  return [...indicators.filter(({ latestPeriod }) => latestPeriod !== ''), ...publications]
+  // The headline has the hero to itself.
+  const others = indicators.filter(
+    ({ id, latestPeriod }) => latestPeriod !== '' && id !== authority.headlineIndicatorId,
+  );
+  return [...others, ...publications]
     .map((item) => {
       const time = Date.parse(isPublication(item) ? item.publishedAt : item.lastUpdated);
       // A publication has a turn of its own, or the figures released with it would crowd it out.
