@@ -69,7 +69,7 @@ async function importPaths(paths: string[], options: Options, actor: Actor): Pro
 export const importCommand = new Command('import')
   .description('publish themes, indicators, observations, publications and releases')
   .argument('<path...>', 'CSV or Excel files, or folders of them')
-  .option('--now', 'publish new periods at once, although the calendar has a release ahead')
+  .option('--now', 'do not wait for a release ahead, or for the date that a publication had')
   .option('--reason <text>', 'the public reason for revised values, in Portuguese')
   .option('--reason-en <text>', 'that reason, in English')
   .action((paths: string[], options: Options) =>

@@ -45,6 +45,22 @@ export async function guardNewItems(
   );
 }
 
+/** Refuses to bring a hidden publication forward, as a file from before a postponement would. */
+export function guardHiddenPublications({ publications }: Items, published: Structure): void {
+  refuseAny(
+    publications.flatMap(({ id, publishedAt, origin }) => {
+      const dueAt = published.publications.get(id)?.publishedAt;
+      if (!dueAt || dueAt <= published.now || dueAt <= publishedAt) return [];
+      const until = `${wallTime(dueAt, published.timeZone)} (${published.timeZone})`;
+      const message = {
+        en: `${id} is hidden until ${until}. To bring it forward, edit it on the desk or add --now.`,
+        pt: `${id} está oculta até ${until}. Para a antecipar, edite a publicação ou acrescente --now.`,
+      };
+      return [{ origin, message }];
+    }),
+  );
+}
+
 /** Another draft's embargo on values or new items that a draft has too. */
 export interface Overlap extends Embargo {
   count: number;

@@ -4,7 +4,7 @@ import { checkContent } from './check-content';
 import { compareObservations } from './compare-values';
 import type { DraftContent } from './content';
 import { checkHeading, NO_REASON } from './draft-store';
-import { guardNewItems } from './embargo-guard';
+import { guardHiddenPublications, guardNewItems } from './embargo-guard';
 import { findWaiting, type Submission } from './find-waiting';
 import { versionOf } from './gate';
 import { changeGivingWay } from './give-way';
@@ -46,6 +46,7 @@ export function publishContent(
     const content = await checkContent(db, given, before);
     await guardCalendar(db, content.releases, before);
     await guardNewItems(db, content, before);
+    if (!options.now) guardHiddenPublications(content, before);
 
     onStep?.('comparing');
     await compareObservations(db, content.observations);

@@ -149,6 +149,8 @@ it('hides a future publication, and shows and announces it on time', async () =>
     url: 'https://example.org/b',
   };
   await publish({ publications: [{ ...report, publishedAt: inDays(1) }] });
+  const olderFile = { publications: [{ ...report, publishedAt: inDays(-1) }] };
+  await expect(publish(olderFile)).rejects.toThrow('report is hidden until');
   expect(await publicState()).toEqual(before);
 
   await letDaysPass(1);
