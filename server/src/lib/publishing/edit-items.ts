@@ -5,7 +5,7 @@ import { guardCalendar } from './calendar-guard';
 import { checkContent } from './check-content';
 import { draftContent, givenFields, keyOf, type Item, type ItemKind, type Items } from './content';
 import { requireEdition } from './edition';
-import { guardNewItems } from './embargo-guard';
+import { guardItems } from './embargo-guard';
 import { changeCatalog, type Change } from './gate';
 import { mergeItems } from './merge-items';
 import { loadStructure, type Structure } from './structure';
@@ -56,7 +56,7 @@ export async function applyItems(
 ): Promise<Structure> {
   const content = await checkContent(change.db, draftContent(items), published);
   await guardCalendar(change.db, content.releases, published, { mayAdvance: mayAdvanceEmbargo });
-  await guardNewItems(change.db, content, published);
+  await guardItems(change.db, content, published);
   const after = mergeItems(published, content);
   await writeItems(change, published, after);
   return after;

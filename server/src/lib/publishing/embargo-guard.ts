@@ -26,11 +26,7 @@ export function underEmbargo(subject: string, embargo: Embargo, timeZone: string
 }
 
 /** Refuses to add an indicator or a publication that an embargoed draft is to reveal. */
-export async function guardNewItems(
-  db: Queryable,
-  items: Items,
-  published: Structure,
-): Promise<void> {
+async function guardNewItems(db: Queryable, items: Items, published: Structure): Promise<void> {
   const { rows } = await db.query<Embargo & { kind: ItemKind; key: string }>(
     `select ${EMBARGO_COLUMNS}, kind, key from embargoes e join draft_items using (draft_id)
      where base is null and kind in ('indicators', 'publications')`,
@@ -43,6 +39,41 @@ export async function guardNewItems(
       return [{ origin: item.origin, field: 'id', message }];
     }),
   );
+}
+
+/** Refuses a new unit for values under embargo, unless their draft sets the unit itself. */
+async function guardUnits(
+  db: Queryable,
+  { indicators }: Items,
+  published: Structure,
+): Promise<void> {
+  const changed = indicators.filter(
+    ({ id, unit }) => (published.indicators.get(id)?.unit ?? unit) !== unit,
+  );
+  if (changed.length === 0) return;
+  const { rows } = await db.query<Embargo & { key: string }>(
+    `select ${EMBARGO_COLUMNS}, given.key from embargoes e, unnest($1::text[]) given (key)
+     where exists (select from draft_observations o
+                   where o.draft_id = e.draft_id and indicator_id = given.key and alters)
+       and not exists (select from draft_items i
+                       where i.draft_id = e.draft_id and kind = 'indicators' and i.key = given.key)`,
+    [changed.map(({ id }) => id)],
+  );
+  refuseAny(
+    rows.map(({ key, ...embargo }) => {
+      const { en, pt } = underEmbargo(key, embargo, published.timeZone);
+      const message = {
+        en: `The unit cannot change now: ${en}`,
+        pt: `A unidade não pode mudar agora: ${pt}`,
+      };
+      return { origin: changed.find(({ id }) => id === key)?.origin, field: 'unit', message };
+    }),
+  );
+}
+
+export async function guardItems(db: Queryable, items: Items, published: Structure): Promise<void> {
+  await guardNewItems(db, items, published);
+  await guardUnits(db, items, published);
 }
 
 /** Refuses to bring a hidden publication forward, as a file from before a postponement would. */

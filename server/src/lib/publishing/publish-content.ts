@@ -4,7 +4,7 @@ import { checkContent } from './check-content';
 import { compareObservations } from './compare-values';
 import type { DraftContent } from './content';
 import { checkHeading, NO_REASON } from './draft-store';
-import { guardHiddenPublications, guardNewItems } from './embargo-guard';
+import { guardHiddenPublications, guardItems } from './embargo-guard';
 import { findWaiting, type Submission } from './find-waiting';
 import { versionOf } from './gate';
 import { changeGivingWay } from './give-way';
@@ -45,7 +45,7 @@ export function publishContent(
     const before = await loadStructure(db);
     const content = await checkContent(db, given, before);
     await guardCalendar(db, content.releases, before);
-    await guardNewItems(db, content, before);
+    await guardItems(db, content, before);
     if (!options.now) guardHiddenPublications(content, before);
 
     onStep?.('comparing');

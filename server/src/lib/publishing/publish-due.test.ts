@@ -140,6 +140,14 @@ it('sets aside a draft that no longer fits, and publishes the others', async () 
   expect(await timeUntilDue()).toBe(Infinity);
 });
 
+it('keeps the unit that embargoed values were prepared in', async () => {
+  await scheduleDraft(await draft(march), { at: inDays(1) }, { actor });
+  const inThousands = { indicators: [indicator('nights', { unit: 'milhares' })] };
+  await expect(publish(inThousands)).rejects.toThrow('The unit cannot change now');
+  const { version } = await publish({ indicators: [indicator('nights', { namePt: 'Dormidas' })] });
+  expect(version).not.toBeNull();
+});
+
 it('hides a future publication, and shows and announces it on time', async () => {
   const before = await publicState();
   const report = {
