@@ -7,6 +7,9 @@ import { publicStore } from '../../lib/public/store';
 import { canonicalAddress } from '../../lib/shared-page/metadata';
 import { siteOrigin } from '../../lib/shared-page/origin';
 
+// Next.js would otherwise try to render a route with this name during the build.
+export const dynamic = 'force-dynamic';
+
 function sitemapOf({ indicators }: Catalog, origin: string): string {
   const pages = indicators.flatMap(({ id, lastUpdated }) =>
     LANGUAGES.map(
