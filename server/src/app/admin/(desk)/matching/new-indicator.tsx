@@ -26,7 +26,7 @@ interface NewIndicatorProps {
 export function NewIndicator({ series, places, typed, onChoose }: NewIndicatorProps): ReactNode {
   const { language } = useViewer();
   const [words, common] = [matchingWords[language], commonWords[language]];
-  const { title, name, unit, periodicity, recent } = series;
+  const { name, unit, periodicity, recent } = series;
   const decimals = Math.min(
     SUGGESTED.decimals,
     Math.max(0, ...recent.map(({ value }) => value?.split('.')[1]?.length ?? 0)),
