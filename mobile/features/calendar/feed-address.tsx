@@ -15,14 +15,12 @@ import { words } from './words';
 export function FeedAddress({ address }: { address: string }): ReactNode {
   const say = useWords(words);
   const copy = useMutation({
-    networkMode: 'always',
     mutationFn: async () => {
       if (!(await setStringAsync(address))) throw new Error('The clipboard refused the address.');
     },
     onSuccess: () => announce(say.copied),
   });
   const share = useMutation({
-    networkMode: 'always',
     mutationFn: () => shareLink(say.address, address),
   });
   return (

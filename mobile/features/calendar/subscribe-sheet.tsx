@@ -26,7 +26,6 @@ export function SubscribeSheet({ onClose }: { onClose: () => void }): ReactNode 
   const site = siteAddress(useServices().apiUrl);
   const address = `${site}/api/calendar.ics?themes=${chosen.join(',')}&lang=${language}`;
   const handOver = useMutation({
-    networkMode: 'always',
     mutationFn: () => openURL(address.replace(/^https?:/, 'webcal:')),
     onSettled: () => setChoosing(false),
   });

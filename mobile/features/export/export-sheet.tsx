@@ -31,7 +31,6 @@ export function ExportSheet({
   const online = useOnline();
   const recordUsage = useRecordUsage();
   const { mutate, variables, isPending, isError } = useMutation({
-    networkMode: 'always',
     mutationFn: (format: ExportFormat) => exportReport(report, format),
     onSuccess: () => {
       for (const { id } of report.presentation.indicators) void recordUsage(id, 'export');

@@ -38,7 +38,6 @@ export function ShareSheet({ report, indicator, onClose }: ShareSheetProps): Rea
   const link = siteAddress(useServices().apiUrl) + publicPath(indicator.id, report.presentation);
   const citation = citationOf(report, indicator, link);
   const { mutate: run, isError } = useMutation({
-    networkMode: 'always',
     mutationFn: (action: () => Promise<void>) => action(),
     onSuccess: onClose,
   });

@@ -5,7 +5,10 @@ import { isBehind, type SeriesCopy } from './series-copy';
 export function createQueryClient(): QueryClient {
   return new QueryClient({
     // The API client does the retrying, and knows better than the radio whether we are online.
-    defaultOptions: { queries: { retry: false, networkMode: 'always' } },
+    defaultOptions: {
+      queries: { retry: false, networkMode: 'always' },
+      mutations: { networkMode: 'always' },
+    },
   });
 }
 
