@@ -7,7 +7,7 @@ import { checkDraft, loadDraftItems } from './draft-items';
 import { requireUnpublished, type Draft } from './draft-list';
 import { checkHeading } from './draft-store';
 import { overlappingEmbargoes, underEmbargo } from './embargo-guard';
-import { wallTime } from './instant';
+import { timeWithZone } from './instant';
 import { mergeItems } from './merge-items';
 import { releasesAhead } from './release-plan';
 import { describeReversal, findReversals } from './reversals';
@@ -67,7 +67,7 @@ function beforeRelease(
   { titlePt, titleEn, scheduledAt }: ReleaseRecord,
   timeZone: string,
 ): Translated {
-  const time = `${wallTime(scheduledAt, timeZone)} (${timeZone})`;
+  const time = timeWithZone(scheduledAt, timeZone);
   return {
     en: `Figures of the release "${titleEn || titlePt}" are not due until ${time}.`,
     pt: `Os valores da divulgação «${titlePt}» só estão previstos para ${time}.`,

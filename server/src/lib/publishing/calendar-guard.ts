@@ -3,7 +3,7 @@ import type { Queryable } from '../db/pool';
 import { refuseAny } from '../problems';
 import { draftContent, keyOf, type ReleaseInput } from './content';
 import { EMBARGO_COLUMNS, type Embargo } from './embargo-guard';
-import { wallTime } from './instant';
+import { timeWithZone } from './instant';
 import { mergeItems } from './merge-items';
 import { IS_NEW_PERIOD, releaseFinder } from './release-choice';
 import type { ReleaseRecord, Structure } from './structure';
@@ -71,7 +71,7 @@ export async function guardScheduledFigures(
     const newDueAt = after.releases.get(releaseId ?? '')?.scheduledAt ?? dueAt;
     const isStranded = will ? will.scheduledAt > newDueAt : was !== undefined;
     if (wasConfirmedEarly || !isStranded || messages.has(draftId)) continue;
-    const time = `${wallTime(newDueAt, before.timeZone)} (${before.timeZone})`;
+    const time = timeWithZone(newDueAt, before.timeZone);
     messages.set(draftId, {
       en: `The draft "${title}" would still publish ${indicatorId} ${period} at ${time}, against the calendar. A publisher must first tie that draft to the right release, or cancel its publication.`,
       pt: `O rascunho «${title}» publicaria na mesma ${indicatorId} ${period} em ${time}, contrariando o calendário. Um publicador tem primeiro de o associar à divulgação certa ou de cancelar a sua publicação.`,

@@ -3,7 +3,7 @@ import type { Queryable } from '../db/pool';
 import { isoInstant } from '../db/sql';
 import { refuseAny } from '../problems';
 import { keyOf, type ItemKind, type Items } from './content';
-import { wallTime } from './instant';
+import { timeWithZone } from './instant';
 import type { Structure } from './structure';
 
 export interface Embargo {
@@ -18,7 +18,7 @@ export const EMBARGO_COLUMNS = `e.draft_id as "draftId", e.title, e.release_id a
   ${isoInstant('e.due_at')} as "dueAt"`;
 
 export function underEmbargo(subject: string, embargo: Embargo, timeZone: string): Translated {
-  const until = `${wallTime(embargo.dueAt, timeZone)} (${timeZone})`;
+  const until = timeWithZone(embargo.dueAt, timeZone);
   return {
     en: `${subject} is under embargo until ${until}, in the draft "${embargo.title}". A publisher can change or publish that draft on the desk.`,
     pt: `${subject} está sob embargo até ${until}, no rascunho «${embargo.title}». Um publicador pode alterar ou publicar esse rascunho.`,
@@ -82,7 +82,7 @@ export function guardHiddenPublications({ publications }: Items, published: Stru
     publications.flatMap(({ id, publishedAt, origin }) => {
       const dueAt = published.publications.get(id)?.publishedAt;
       if (!dueAt || dueAt <= published.now || dueAt <= publishedAt) return [];
-      const until = `${wallTime(dueAt, published.timeZone)} (${published.timeZone})`;
+      const until = timeWithZone(dueAt, published.timeZone);
       const message = {
         en: `${id} is hidden until ${until}. To bring it forward, edit it on the desk or add --now.`,
         pt: `${id} está oculta até ${until}. Para a antecipar, edite a publicação ou acrescente --now.`,

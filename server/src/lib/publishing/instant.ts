@@ -11,6 +11,11 @@ export function wallTime(instant: Date | string, timeZone: string): string {
   return format(instant, 'yyyy-MM-dd HH:mm', { in: tz(timeZone) });
 }
 
+/** For messages: "2026-03-17 11:00 (Europe/Lisbon)". */
+export function timeWithZone(instant: string, timeZone: string): string {
+  return `${wallTime(instant, timeZone)} (${timeZone})`;
+}
+
 /** Why a text does not name one instant, if it does not. */
 export function instantFault(text: string, timeZone: string): Translated | undefined {
   const parts = ISO_TIME.exec(text)?.groups;
